@@ -1,0 +1,2 @@
+/** Chapter statuses, from least to most finished. */
+export const CHAPTER_STATUSES = ['idea', 'draft', 'revised', 'final'];
