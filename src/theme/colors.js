@@ -1,0 +1,76 @@
+/** The colour roles of each theme. Text roles reach 4.5:1 on every ground. */
+export const PALETTES = {
+  light: {
+    background: '#F7F5F0',
+    surface: '#FFFFFF',
+    page: '#FFFDF9',
+    text: '#1F1D1A',
+    textSecondary: '#6A645A',
+    border: '#E6E1D7',
+    fill: '#EEEAE1',
+    accent: '#B0440D',
+    onAccent: '#FFFFFF',
+    accentBackground: '#F9E8DC',
+    commentHighlight: '#FFF0B3',
+    danger: '#B92B2B',
+    dangerBackground: '#FBE3E0',
+    success: '#256B3A',
+    successBackground: '#DDF0DF',
+    warning: '#855607',
+    warningBackground: '#FBEFD0',
+  },
+  dark: {
+    background: '#151A21',
+    surface: '#1F2630',
+    page: '#1A2029',
+    text: '#E8E6E1',
+    textSecondary: '#9FA7B3',
+    border: '#2E3744',
+    fill: '#29313D',
+    accent: '#FF9F5A',
+    onAccent: '#24140A',
+    accentBackground: '#3A2D26',
+    commentHighlight: '#4D4323',
+    danger: '#FF8F87',
+    dangerBackground: '#43262A',
+    success: '#86D69B',
+    successBackground: '#1F3A2B',
+    warning: '#E8B455',
+    warningBackground: '#383020',
+  },
+  sepia: {
+    background: '#EFE4CF',
+    surface: '#F9F1E0',
+    page: '#F6ECD6',
+    text: '#3A2E1F',
+    textSecondary: '#6B5940',
+    border: '#DDCDAE',
+    fill: '#E7D9BD',
+    accent: '#923D0C',
+    onAccent: '#FFFFFF',
+    accentBackground: '#F0D9BB',
+    commentHighlight: '#F0D98C',
+    danger: '#A32A22',
+    dangerBackground: '#F2D2C2',
+    success: '#2F6330',
+    successBackground: '#DCE4BF',
+    warning: '#784D05',
+    warningBackground: '#F0DFAE',
+  },
+};
+
+/** Colour roles that are the same in every theme. */
+export const FIXED_COLORS = {
+  onSwatch: '#FFFFFF',
+  scrim: '#000000',
+  shadow: 'rgba(0, 0, 0, 0.18)',
+  transparent: 'transparent',
+};
+
+/** The dot colour of each chapter status. */
+export const STATUS_COLORS = {
+  idea: '#667280',
+  draft: '#D99A2B',
+  revised: '#4670B2',
+  final: '#4A7C49',
+};
