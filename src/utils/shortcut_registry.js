@@ -1,6 +1,29 @@
+/** Keys that a shortcut uses with no modifier. */
+export const PLAIN_KEYS = ['Escape', 'Enter', 'ArrowUp', 'ArrowDown'];
+
+/** Keys that a shortcut uses with 'primary', and optionally 'shift' or 'alt'. */
+export const CHARACTER_KEYS = [
+  ..."abcdefghijklmnopqrstuvwxyz0123456789,./;'[]\\-=`",
+];
+
+// Select all, copy, paste and cut belong to the system.
+const RESERVED_IDS = ['primary+a', 'primary+c', 'primary+v', 'primary+x'];
+
 /** Returns a string that is equal for equal `{key, modifiers}` shortcuts. */
 export function getShortcutId({key, modifiers = []}) {
   return [...[...modifiers].sort(), key.toLowerCase()].join('+');
+}
+
+/** Returns whether both platforms can deliver `shortcut` without blocking typing. */
+export function isSupportedShortcut({key, modifiers = []}) {
+  if (modifiers.length === 0) {
+    return PLAIN_KEYS.includes(key);
+  }
+  return (
+    modifiers.includes('primary') &&
+    CHARACTER_KEYS.includes(key) &&
+    !RESERVED_IDS.includes(getShortcutId({key, modifiers}))
+  );
 }
 
 /**
@@ -10,8 +33,13 @@ export function getShortcutId({key, modifiers = []}) {
 export function createShortcutRegistry() {
   let subscriptions = [];
   return {
-    /** Returns the function that unsubscribes. */
+    /** Returns the function that unsubscribes. Throws on an unsupported shortcut. */
     subscribe(shortcut, handler) {
+      if (!isSupportedShortcut(shortcut)) {
+        throw new RangeError(
+          `Unsupported shortcut: ${getShortcutId(shortcut)}`,
+        );
+      }
       const subscription = {id: getShortcutId(shortcut), handler};
       subscriptions = [subscription, ...subscriptions];
       return () => {
