@@ -67,5 +67,7 @@ export default defineConfig(({mode}) => ({
     outDir: path.join(ROOT_DIRECTORY, 'build/preview'),
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
+    // The libraries' 'use client' directives mean nothing in this build.
+    rolldownOptions: {checks: {moduleLevelDirective: false}},
   },
 }));
