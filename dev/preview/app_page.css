@@ -8,25 +8,40 @@ html {
 body {
   height: 100%;
   margin: 0;
+  overflow: clip !important;
   transform: translateZ(0);
   -webkit-font-smoothing: antialiased;
 }
 
-body.has-keyboard {
+html.has-keyboard {
   --keyboard-height: min(336px, 48vh);
-  height: calc(100% - var(--keyboard-height));
+
+  body {
+    height: calc(100% - var(--keyboard-height));
+  }
+
+  &::after {
+    content: 'Keyboard';
+    position: fixed;
+    inset: auto 0 0;
+    height: var(--keyboard-height);
+    display: grid;
+    place-items: center;
+    background: #d1d4da;
+    color: #4a4e57;
+    font: 15px 'Inter-Medium';
+  }
 }
 
-body.has-keyboard::after {
-  content: 'Keyboard';
-  position: absolute;
-  inset: 100% 0 auto;
-  height: var(--keyboard-height);
-  display: grid;
-  place-items: center;
-  background: #d1d4da;
-  color: #4a4e57;
-  font: 15px 'Inter-Medium';
+/* An action sheet moves only when its own size changes, and react-native-web
+   sends it no keyboard event. A delayed one-pixel change stands in for that. */
+div[style*='max-height'][style*='margin-top'][style*='padding-bottom'] {
+  border-bottom: 0 solid transparent;
+  transition: border-bottom-width 0s 100ms;
+
+  .has-keyboard & {
+    border-bottom-width: 1px;
+  }
 }
 
 #root {

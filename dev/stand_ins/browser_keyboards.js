@@ -66,7 +66,7 @@ export function createBrowserSoftKeyboard() {
     // A layout change between press and release would make the click miss.
     if (shouldShow !== isVisible && !isPointerDown) {
       isVisible = shouldShow;
-      document.body.classList.toggle('has-keyboard', isVisible);
+      document.documentElement.classList.toggle('has-keyboard', isVisible);
       emit(isVisible);
     }
   }

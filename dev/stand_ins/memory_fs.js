@@ -1,3 +1,4 @@
+import {convertText} from '../../src/api/convert_text';
 import {FILE_ERROR, FileError} from '../../src/storage/file_error';
 import {decodeUtf8, encodeBase64, encodeUtf8} from '../../src/utils/encoding';
 import {FileTree} from './file_tree';
@@ -13,14 +14,6 @@ const describeNode = node => ({
   size: node.bytes?.length ?? 0,
   modifiedTime: node.modifiedTime,
 });
-
-function convertText(path, convert) {
-  try {
-    return convert();
-  } catch (error) {
-    throw new FileError(FILE_ERROR.INVALID_ENCODING, path, error);
-  }
-}
 
 /**
  * Returns a ProjectFs in memory with the least forgiving behaviour of both

@@ -40,7 +40,7 @@ export function FileManager({devHandle}) {
         <input
           type="search"
           aria-label="Filter files"
-          placeholder={`Filter ${paths.length} files`}
+          placeholder="Filter by path"
           value={query}
           onChange={event => setQuery(event.target.value)}
         />
