@@ -1,0 +1,53 @@
+import {schema} from './schema';
+
+/** Returns the footnote nodes of `doc` as `{node, position}` in reading order. */
+export function findFootnoteNodes(doc) {
+  const footnotes = [];
+  doc.descendants((node, position) => {
+    if (node.type === schema.nodes.footnote) {
+      footnotes.push({node, position});
+    }
+  });
+  return footnotes;
+}
+
+/**
+ * Returns `allocateLabel(preferredLabel)`, which yields Markdown labels that are
+ * in neither `doc` nor `reservedLabels`: the preferred one, or a number.
+ */
+export function createLabelAllocator(doc, reservedLabels) {
+  const usedLabels = new Set([
+    ...reservedLabels,
+    ...findFootnoteNodes(doc).map(({node}) => node.attrs.label),
+  ]);
+  return (preferredLabel = '1') => {
+    let label = preferredLabel;
+    for (let number = 1; usedLabels.has(label); number++) {
+      label = String(number);
+    }
+    usedLabels.add(label);
+    return label;
+  };
+}
+
+/** Returns `[{id, number, text, start, end}]`; the range is the marker's text. */
+export function listFootnotes({blocks, blockOffsets}) {
+  const footnotes = [];
+  for (let index = 0; index < blocks.length; index++) {
+    if (blocks[index].footnoteCount === 0) {
+      continue;
+    }
+    for (const {node, text, start} of blocks[index].segments) {
+      if (node.type === schema.nodes.footnote) {
+        footnotes.push({
+          id: node.attrs.label,
+          number: footnotes.length + 1,
+          text: node.attrs.text,
+          start: blockOffsets[index] + start,
+          end: blockOffsets[index] + start + text.length,
+        });
+      }
+    }
+  }
+  return footnotes;
+}

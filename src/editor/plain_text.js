@@ -1,0 +1,33 @@
+import {BLOCK_SEPARATOR} from './display_text';
+import {hasInlineMarkup} from './markdown/inline_parser';
+import {parseBody} from './markdown/parse_body';
+import {countWords} from './word_count';
+
+// Without inline markup, only these can form a heading, quote or scene break.
+const BLOCK_SYNTAX = ['#', '>', '--', '- -', '-  ', '-\t'];
+
+/** Returns the concatenated text of `runs`. */
+export function joinRuns(runs) {
+  return runs.map(run => run.text).join('');
+}
+
+/** Returns the editor's plain text of a body: `EditorBuffer.text` once opened. */
+export function extractPlainText(markdown) {
+  return parseBody(markdown)
+    .map(block => joinRuns(block.runs))
+    .join(BLOCK_SEPARATOR);
+}
+
+/** Returns the word count of a body, without markup, scene breaks or footnotes. */
+export function countMarkdownWords(markdown) {
+  const hasSyntax =
+    hasInlineMarkup(markdown) ||
+    BLOCK_SYNTAX.some(syntax => markdown.includes(syntax));
+  if (!hasSyntax) {
+    return countWords(markdown);
+  }
+  return parseBody(markdown)
+    .filter(block => block.style !== 'sceneBreak')
+    .map(block => countWords(joinRuns(block.runs.filter(run => !run.footnote))))
+    .reduce((total, wordCount) => total + wordCount, 0);
+}

@@ -1,0 +1,78 @@
+import {computed, computedStruct, makeObservable} from 'mobx';
+import {
+  createLabelAllocator,
+  findFootnoteNodes,
+  listFootnotes,
+} from '../../editor/footnotes';
+import {normalizeFootnoteText} from '../../editor/markdown/parse_body';
+import {replaceWithBlocks} from '../../editor/replace_content';
+import {schema} from '../../editor/schema';
+
+/** The footnotes of a buffer: `buffer.footnotes`. Every change can be undone. */
+export class EditorBufferFootnotes {
+  constructor(buffer) {
+    this.buffer = buffer;
+    makeObservable(this, {items: computed, atCaret: computedStruct});
+  }
+
+  /**
+   * `[{id, number, text, start, end}]` in reading order; the range is the
+   * marker. A file can cite one footnote twice, so only `number` is unique.
+   */
+  get items() {
+    return listFootnotes(this.buffer.layout);
+  }
+
+  /** The item whose marker touches the caret, or null. */
+  get atCaret() {
+    const {start} = this.buffer.selection;
+    return (
+      this.items.find(item => item.start <= start && start <= item.end) ?? null
+    );
+  }
+
+  /** Inserts a footnote after the selection and returns its id. */
+  insert(text) {
+    const {buffer} = this;
+    const {doc, selection, tr: transaction} = buffer.editorState;
+    const label = createLabelAllocator(doc, buffer.source.reservedLabels)();
+    const node = schema.nodes.footnote.create(
+      {label, text: normalizeFootnoteText(text)},
+      null,
+      selection.$to.marks(),
+    );
+    buffer.runCommand(
+      replaceWithBlocks(transaction, {from: selection.to, to: selection.to}, [
+        schema.nodes.block.create(null, node),
+      ]),
+    );
+    return label;
+  }
+
+  /** Replaces the text of a footnote. */
+  update(id, text) {
+    const transaction = this.buffer.editorState.tr;
+    const normalizedText = normalizeFootnoteText(text);
+    for (const {node, position} of this.findMarkers(id)) {
+      if (node.attrs.text !== normalizedText) {
+        transaction.setNodeAttribute(position, 'text', normalizedText);
+      }
+    }
+    this.buffer.runCommand(transaction);
+  }
+
+  /** Deletes a footnote and its marker. */
+  remove(id) {
+    const transaction = this.buffer.editorState.tr;
+    for (const {position} of this.findMarkers(id).reverse()) {
+      transaction.delete(position, position + 1);
+    }
+    this.buffer.runCommand(transaction);
+  }
+
+  findMarkers(id) {
+    return findFootnoteNodes(this.buffer.editorState.doc).filter(
+      ({node}) => node.attrs.label === id,
+    );
+  }
+}
