@@ -1,0 +1,22 @@
+import {SIZES, useTheme} from '../theme';
+
+/**
+ * A decorative Lucide icon in the colour role `color`. Import `icon` by path:
+ * `import Pencil from 'lucide-react-native/icons/pencil'`.
+ */
+export function Icon({
+  icon: LucideIcon,
+  size = SIZES.icon,
+  color = 'text',
+  strokeWidth = SIZES.iconStroke,
+}) {
+  const {colors} = useTheme();
+  return (
+    <LucideIcon
+      aria-hidden
+      size={size}
+      color={colors[color]}
+      strokeWidth={strokeWidth}
+    />
+  );
+}

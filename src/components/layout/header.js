@@ -1,0 +1,89 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SIZES, SPACING} from '../../theme';
+import {AppText} from '../app_text';
+import {IconButton} from '../controls/icon_button';
+import {TAB_ROOT_NAMES} from '../navigation';
+import {useContentMargin} from './use_content_margin';
+
+const BACK_ICON_SIZE = 26;
+// The space inside an IconButton, by which the bar overhangs the content.
+const ICON_INSET = 10;
+const LONG_TITLE_LENGTH = 40;
+
+/**
+ * The fixed bar of a Screen. Pushed screens get a Back button. Then come
+ * `leading` (such as the BookSwitcher), or `title` and `subtitle`; `children`
+ * are the buttons at the end. `isFullWidth` ignores the tablet column.
+ */
+export function Header({title, subtitle, leading, isFullWidth, children}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hasBackButton = !TAB_ROOT_NAMES.includes(useRoute().name);
+  const contentMargin = useContentMargin();
+  const margin = isFullWidth ? SPACING.screen : contentMargin;
+  return (
+    <View style={[styles.bar, {paddingHorizontal: margin - ICON_INSET}]}>
+      {hasBackButton && (
+        <IconButton
+          icon={ChevronLeft}
+          size={BACK_ICON_SIZE}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <View style={[styles.middle, !hasBackButton && styles.inset]}>
+        {leading}
+        {Boolean(title) && (
+          <AppText
+            role="heading"
+            variant="headerTitle"
+            numberOfLines={1}
+            style={styles.text}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(subtitle) && (
+          <AppText
+            variant="small"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.text}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A screen's serif title. Put it first in the content, so that it scrolls away. */
+export function LargeTitle({title, subtitle}) {
+  return (
+    <View style={styles.largeTitle}>
+      <AppText
+        role="heading"
+        variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'screenTitle'}
+        numberOfLines={3}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {minHeight: SIZES.header, flexDirection: 'row', alignItems: 'center'},
+  middle: {flex: 1, alignItems: 'flex-start', paddingRight: SPACING.xs},
+  inset: {paddingLeft: ICON_INSET},
+  text: {maxWidth: '100%'},
+  largeTitle: {paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs},
+});

@@ -1,0 +1,55 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {SPACING} from '../../theme';
+import {useContentMargin} from './use_content_margin';
+
+// FlashList would otherwise scroll to keep a row in view when rows reorder.
+const FIXED_SCROLL_POSITION = {disabled: true};
+
+function useScrollProps() {
+  const margin = useContentMargin();
+  return useMemo(
+    () => ({
+      keyboardShouldPersistTaps: 'handled',
+      contentContainerStyle: {
+        paddingHorizontal: margin,
+        paddingBottom: SPACING.xl,
+      },
+    }),
+    [margin],
+  );
+}
+
+/** Fixed content with the screen's side margins. */
+export function ScreenBlock({style, children}) {
+  const margin = useContentMargin();
+  return <View style={[{paddingHorizontal: margin}, style]}>{children}</View>;
+}
+
+/** A ScrollView with the screen's side margins. */
+export function ScreenScrollView({contentContainerStyle, ...props}) {
+  const scrollProps = useScrollProps();
+  return (
+    <ScrollView
+      {...scrollProps}
+      contentContainerStyle={[
+        scrollProps.contentContainerStyle,
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** A FlashList with the screen's side margins. Wrap rows in CardSegment. */
+export function ScreenList(props) {
+  return (
+    <FlashList
+      {...useScrollProps()}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import {i18n} from '../../locales';
+import {joinDetails} from '../formatting';
+
+const ROMAN_UNITS = [
+  '',
+  'I',
+  'II',
+  'III',
+  'IV',
+  'V',
+  'VI',
+  'VII',
+  'VIII',
+  'IX',
+];
+const MAX_ROMAN_NUMBER = 39;
+
+function formatRomanNumeral(number) {
+  if (number > MAX_ROMAN_NUMBER) {
+    return String(number);
+  }
+  return 'X'.repeat(Math.floor(number / 10)) + ROMAN_UNITS[number % 10];
+}
+
+/** Returns "Book 2", "Act II", "Chapter 2" or "Scene 2". */
+export function formatOrdinal(kind, number) {
+  return i18n.t(`ordinals.${kind}`, {
+    number: kind === 'act' ? formatRomanNumeral(number) : number,
+  });
+}
+
+function hasOrdinalInTitle({kind, title}) {
+  const prefix = i18n.t(`ordinals.${kind}`, {number: ''});
+  return title.toLowerCase().startsWith(prefix.toLowerCase());
+}
+
+/**
+ * Returns "Book 1 · Low Water", "Act I · The Ebb", "2. Salt Tax" or a scene's
+ * title. A title such as "Chapter 2" is not numbered a second time.
+ */
+export function formatNodeLabel(node) {
+  if (node.kind === 'scene' || node.isUnsorted || hasOrdinalInTitle(node)) {
+    return node.title;
+  }
+  return node.kind === 'chapter'
+    ? `${node.number}. ${node.title}`
+    : joinDetails(formatOrdinal(node.kind, node.number), node.title);
+}
+
+/** Returns "Low Water · 2. Salt Tax". */
+export function formatSceneLocation(scene) {
+  return joinDetails(scene.book.title, formatNodeLabel(scene.chapter));
+}

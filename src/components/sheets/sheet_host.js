@@ -1,0 +1,38 @@
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useServices} from '../store_context';
+import {SheetStackContext} from './sheet_context';
+import {SheetFrame} from './sheet_frame';
+import {SheetStack} from './sheet_stack';
+
+/** Draws the open sheets above `children`, which they hide from accessibility. */
+export const SheetHost = observer(function SheetHost({children}) {
+  const {softKeyboard} = useServices();
+  const [sheets] = useState(() => new SheetStack(softKeyboard));
+  return (
+    <SheetStackContext value={sheets}>
+      <View style={styles.host}>
+        <View
+          aria-hidden={sheets.isOpen}
+          collapsable={false}
+          style={styles.content}>
+          {children}
+        </View>
+        {sheets.entries.map(entry => (
+          <SheetFrame
+            key={entry.id}
+            entry={entry}
+            isTopmost={entry === sheets.topEntry}
+          />
+        ))}
+      </View>
+    </SheetStackContext>
+  );
+});
+
+const styles = StyleSheet.create({
+  host: {flex: 1, overflow: 'hidden'},
+  content: {flex: 1},
+});

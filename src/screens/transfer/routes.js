@@ -1,0 +1,2 @@
+/** This feature's screens, by route name. */
+export const transferRoutes = {};
