@@ -2,7 +2,11 @@ import fs from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {convertText} from '../../src/api/convert_text';
-import {catchNotFound, FILE_ERROR, FileError} from '../../src/storage/file_error';
+import {
+  catchNotFound,
+  FILE_ERROR,
+  FileError,
+} from '../../src/storage/file_error';
 import {decodeUtf8, encodeUtf8} from '../../src/utils/encoding';
 import {splitRelativePath} from '../../src/utils/relative_path';
 
@@ -26,18 +30,24 @@ const createParents = absolutePath =>
 
 /** Returns a ProjectFs over the real directory `rootDirectory`, for Node tools. */
 export function createNodeFs(rootDirectory) {
-  const getAbsolutePath = path => join(rootDirectory, ...splitRelativePath(path));
+  const getAbsolutePath = path =>
+    join(rootDirectory, ...splitRelativePath(path));
 
   async function runCall(path, call) {
     const absolutePath = getAbsolutePath(path);
     try {
       return await call(absolutePath);
     } catch (error) {
-      throw new FileError(ERROR_CODES[error.code] ?? FILE_ERROR.IO_ERROR, path, error);
+      throw new FileError(
+        ERROR_CODES[error.code] ?? FILE_ERROR.IO_ERROR,
+        path,
+        error,
+      );
     }
   }
 
-  const readBytes = async path => new Uint8Array(await runCall(path, fs.readFile));
+  const readBytes = async path =>
+    new Uint8Array(await runCall(path, fs.readFile));
 
   const writeBytes = (path, bytes) =>
     runCall(path, async absolutePath => {
@@ -62,7 +72,10 @@ export function createNodeFs(rootDirectory) {
       return convertText(path, () => decodeUtf8(bytes));
     },
     write: async (path, text) =>
-      writeBytes(path, convertText(path, () => encodeUtf8(text))),
+      writeBytes(
+        path,
+        convertText(path, () => encodeUtf8(text)),
+      ),
     async rename(sourcePath, destinationPath) {
       const absoluteDestinationPath = getAbsolutePath(destinationPath);
       await runCall(sourcePath, async absolutePath => {
@@ -71,7 +84,9 @@ export function createNodeFs(rootDirectory) {
       });
     },
     remove: path =>
-      runCall(path, absolutePath => fs.rm(absolutePath, {recursive: true, force: true})),
+      runCall(path, absolutePath =>
+        fs.rm(absolutePath, {recursive: true, force: true}),
+      ),
     stat: path => catchNotFound(runCall(path, describeFile), null),
     getFileUri: async path => pathToFileURL(getAbsolutePath(path)).href,
   };

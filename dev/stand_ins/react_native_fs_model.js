@@ -38,7 +38,11 @@ function createIosCalls(state) {
     },
     copyFile(sourcePath, destinationPath) {
       assertAbsent(destinationPath);
-      writeContent(state, destinationPath, fs.readFileSync(sourcePath, 'base64'));
+      writeContent(
+        state,
+        destinationPath,
+        fs.readFileSync(sourcePath, 'base64'),
+      );
     },
     unlink(filePath) {
       if (state.lockedPaths.has(filePath)) {
@@ -77,7 +81,10 @@ function createAndroidCalls(state) {
     },
     stat: filePath => describeFile(filePath, time => time - (time % 1000)),
     // The figure includes blocks that only the system may use.
-    getFSInfo: () => ({freeSpace: AMPLE_FREE_BYTES, freeSpaceEx: AMPLE_FREE_BYTES}),
+    getFSInfo: () => ({
+      freeSpace: AMPLE_FREE_BYTES,
+      freeSpaceEx: AMPLE_FREE_BYTES,
+    }),
   };
   return calls;
 }
@@ -103,7 +110,8 @@ function writeContent(state, filePath, base64) {
  */
 export function createReactNativeFsModel(platformName, deviceDirectory) {
   const state = {isStorageFull: false, lockedPaths: new Set()};
-  const createCalls = platformName === 'ios' ? createIosCalls : createAndroidCalls;
+  const createCalls =
+    platformName === 'ios' ? createIosCalls : createAndroidCalls;
   const calls = {
     ...createCalls(state),
     exists: fs.existsSync,

@@ -107,7 +107,10 @@ export function createProjectFs(nativeFs, platformName) {
   return {
     async list(directoryPath) {
       const entries = await runRead(directoryPath, nativeFs.readDir);
-      return entries.map(entry => ({name: entry.name, ...describeEntry(entry)}));
+      return entries.map(entry => ({
+        name: entry.name,
+        ...describeEntry(entry),
+      }));
     },
 
     async read(path) {
@@ -118,7 +121,10 @@ export function createProjectFs(nativeFs, platformName) {
     readBytes: async path => decodeBase64(await readBase64(path)),
 
     write: async (path, text) =>
-      writeBase64(path, convertText(path, () => encodeTextAsBase64(text))),
+      writeBase64(
+        path,
+        convertText(path, () => encodeTextAsBase64(text)),
+      ),
 
     writeBytes: (path, bytes) => writeBase64(path, encodeBase64(bytes)),
 
