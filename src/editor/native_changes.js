@@ -47,7 +47,14 @@ export function resolveNativeChange({
   const staleEdit = findTextEdit(staleText, text, caretOffset);
   const editSize = getEditSize(edit);
   const staleEditSize = getEditSize(staleEdit);
-  if (staleEditSize === 0 || (editSize > 0 && editSize <= staleEditSize)) {
+  // iOS can repeat the rendered text when the caret moves. Only an insertion at
+  // the caret, such as a second Enter, makes such an event a keystroke.
+  const isInsertionAtCaret =
+    staleEdit.start === staleEdit.end &&
+    staleEdit.start + staleEdit.text.length === caretOffset;
+  const isBasedOnStaleText =
+    editSize === 0 ? isInsertionAtCaret : staleEditSize < editSize;
+  if (staleEditSize === 0 || !isBasedOnStaleText) {
     return edit;
   }
   return translateEdit(staleEdit, staleText, renderedText) ?? edit;

@@ -15,6 +15,7 @@ import {
   observable,
   observableRef,
 } from 'mobx';
+import {createId} from '../../domain/ids';
 import {parseContent, serializeContent} from '../../editor/content';
 import {replaceWithText} from '../../editor/replace_content';
 import {
@@ -53,8 +54,10 @@ export class EditorBuffer {
   editorState = null;
   /** The text layout of `editorState.doc`. For the buffer's collaborators. */
   layout = null;
-  /** Rises on `replaceContent`. An input remounts when it changes. */
-  contentRevision = 0;
+  /** Unique to this buffer and renewed by `replaceContent`. Keys the input. */
+  contentKey = null;
+  /** The range that `revealRange` highlights until the next edit, or null. */
+  revealedRange = null;
   /** A new `{start, end}` whenever the input must move its selection. */
   selectionRequest = null;
 
@@ -88,7 +91,8 @@ export class EditorBuffer {
     makeObservable(this, {
       editorState: observableRef,
       layout: observableRef,
-      contentRevision: observable,
+      contentKey: observable,
+      revealedRange: observableRef,
       selectionRequest: observableRef,
       selection: computedStruct,
       paragraphs: computed,
@@ -98,6 +102,8 @@ export class EditorBuffer {
       handleTextChange: action,
       setSelection: action,
       select: action,
+      revealRange: action,
+      clearRevealedRange: action,
       runCommand: action,
     });
   }
@@ -147,7 +153,7 @@ export class EditorBuffer {
     this.loadContent(content, this.selection);
     this.input.reset();
     this.format.clearPendingMarks();
-    this.contentRevision++;
+    this.clearRevealedRange();
   }
 
   /** Applies a change event `{text, selection}` of the native input. */
@@ -168,6 +174,16 @@ export class EditorBuffer {
   select(range) {
     this.setSelection(range);
     this.selectionRequest = {...this.selection};
+  }
+
+  /** Selects `range` and highlights it, since an unfocused input shows no selection. */
+  revealRange(range) {
+    this.select(range);
+    this.revealedRange = this.selection;
+  }
+
+  clearRevealedRange() {
+    this.revealedRange = null;
   }
 
   /** Replaces the selection with plain `text`, as one undo step. */
@@ -207,6 +223,7 @@ export class EditorBuffer {
     this.editorState = this.editorState.apply(transaction);
     if (transaction.docChanged) {
       this.layout = createLayout(this.editorState.doc, this.layout);
+      this.clearRevealedRange();
     }
   }
 
@@ -231,6 +248,7 @@ export class EditorBuffer {
 
   loadContent(content, range) {
     const {layout, source} = parseContent(content, this.lineEnding);
+    this.contentKey = createId();
     this.source = source;
     this.layout = layout;
     this.editorState = EditorState.create({

@@ -18,7 +18,7 @@ import {
 export class EditorBufferFormat {
   /**
    * `{offset, marks}` for the next text typed at `offset`. ProseMirror's stored
-   * marks would be cleared by the selection event that iOS sends before a change.
+   * marks would be cleared by a selection event that precedes its change event.
    */
   pending = null;
 

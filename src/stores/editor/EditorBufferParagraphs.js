@@ -15,13 +15,13 @@ export class EditorBufferParagraphs {
   }
 
   getParagraphs() {
-    const {layout, find} = this.buffer;
+    const {layout, find, revealedRange} = this.buffer;
     this.invalidateCache();
     const {cache} = this;
     const paragraphs = layout.blocks.map(
       block => cache.get(block) ?? this.cacheParagraph(block),
     );
-    const match = find.matches[find.currentIndex];
+    const match = find.matches[find.currentIndex] ?? revealedRange;
     if (match) {
       const index = findBlockIndex(layout, match.start);
       const offset = layout.blockOffsets[index];

@@ -1,0 +1,70 @@
+/** Converts the text styles that a nested Text supports on the phone to CSS. */
+export function toCss(style) {
+  return {
+    fontFamily: style.fontFamily,
+    fontSize: `${style.fontSize}px`,
+    lineHeight: `${style.lineHeight}px`,
+    color: style.color,
+    backgroundColor: style.backgroundColor,
+    textAlign: style.textAlign,
+    textDecorationLine: style.textDecorationLine,
+    textDecorationStyle: style.textDecorationStyle,
+    textDecorationColor: style.textDecorationColor,
+  };
+}
+
+function fillElement(element, {paragraph, isLast, getRunStyle, gap}) {
+  const spans = paragraph.runs.map(run => {
+    const span = document.createElement('span');
+    Object.assign(span.style, toCss(getRunStyle(paragraph.style, run.styles)));
+    span.textContent = run.text;
+    return span;
+  });
+  element.removeAttribute('style');
+  Object.assign(element.style, toCss(getRunStyle(paragraph.style, [])));
+  element.style.marginBottom = isLast ? '0' : `${gap}px`;
+  element.replaceChildren(...spans);
+  // A final line ending draws nothing, but gives an empty line its height.
+  if (!isLast) {
+    element.append('\n');
+  } else if (/(?:^|\n)$/.test(paragraph.text)) {
+    element.append(document.createElement('br'));
+  }
+}
+
+/**
+ * Makes the children of `root` show `paragraphs`, one element each. `drawn` is
+ * the Map that the previous call returned; unchanged paragraphs are not touched.
+ */
+export function drawParagraphs(root, drawn, {paragraphs, getRunStyle, gap}) {
+  const nextDrawn = new Map();
+  paragraphs.forEach((paragraph, index) => {
+    const isLast = index === paragraphs.length - 1;
+    const previous = drawn.get(paragraph.key);
+    const element = previous?.element ?? document.createElement('div');
+    const entry = {element, paragraph, isLast, getRunStyle, gap};
+    if (
+      !previous ||
+      Object.keys(entry).some(key => entry[key] !== previous[key])
+    ) {
+      fillElement(element, entry);
+    }
+    nextDrawn.set(paragraph.key, entry);
+  });
+
+  const elements = new Set([...nextDrawn.values()].map(entry => entry.element));
+  for (const child of [...root.childNodes]) {
+    if (!elements.has(child)) {
+      child.remove();
+    }
+  }
+  let nextSibling = root.firstChild;
+  for (const element of elements) {
+    if (element === nextSibling) {
+      nextSibling = element.nextSibling;
+    } else {
+      root.insertBefore(element, nextSibling);
+    }
+  }
+  return nextDrawn;
+}

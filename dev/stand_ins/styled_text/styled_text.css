@@ -1,0 +1,22 @@
+.styled-text {
+  box-sizing: border-box;
+  position: absolute;
+  inset: 0;
+  overflow: hidden auto;
+  outline: none;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+  font-synthesis: none;
+  scrollbar-width: none;
+}
+
+.styled-text ::selection {
+  background: color-mix(in srgb, var(--selection-color) 25%, transparent);
+}
+
+.styled-text[data-empty='true']::before {
+  content: attr(aria-placeholder);
+  position: absolute;
+  color: var(--placeholder-color);
+  pointer-events: none;
+}

@@ -1,0 +1,111 @@
+import {observer} from 'mobx-react';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {SIZES, SPACING, useTheme} from '../../theme';
+import {useStore} from '../store_context';
+import {useManuscriptStyles} from './manuscript_styles';
+
+/**
+ * Shows and edits an EditorBuffer in a centred column, filling its parent and
+ * scrolling by itself.
+ *
+ * Two inputs may show one buffer. Give `isActive={false}` to the one that the
+ * toolbar does not act on, so that commands leave its caret and scroll alone.
+ * `ref` has `focus()`, `blur()`, `isFocused()` and `revealSelection(range)`,
+ * which selects, highlights and scrolls to `range` without raising the keyboard.
+ */
+export const BufferInput = observer(function BufferInputView({
+  ref,
+  buffer,
+  accessibilityLabel,
+  placeholder,
+  isReadOnly = false,
+  isActive = true,
+  autoFocus = false,
+  onFocus,
+  onBlur,
+}) {
+  const {services, settings} = useStore();
+  const {colors} = useTheme();
+  const {getRunStyle, separatorStyle} = useManuscriptStyles(
+    settings.pageFontSize,
+  );
+  const inputRef = useRef(null);
+  const ownSelectionRef = useRef(null);
+  const [hasFocus, setHasFocus] = useState(autoFocus && !isReadOnly);
+  const [measuredWidth, setMeasuredWidth] = useState(null);
+  const windowWidth = useWindowDimensions().width;
+  const {selectionRequest} = buffer;
+  const appliedRequestRef = useRef(selectionRequest);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current.focus(),
+    blur: () => inputRef.current.blur(),
+    isFocused: () => inputRef.current.isFocused(),
+    revealSelection: range => buffer.revealRange(range),
+  }));
+
+  useEffect(() => {
+    if (isActive && appliedRequestRef.current !== selectionRequest) {
+      inputRef.current.setSelection(buffer.selection);
+    }
+    appliedRequestRef.current = selectionRequest;
+  }, [buffer, isActive, selectionRequest]);
+
+  // An update from the other input also moves this one's native selection.
+  function handleSelectionChange(selection) {
+    ownSelectionRef.current = selection;
+    if (inputRef.current?.isFocused()) {
+      buffer.setSelection(selection);
+    }
+  }
+
+  function handleFocus() {
+    setHasFocus(true);
+    if (!isActive && ownSelectionRef.current) {
+      buffer.setSelection(ownSelectionRef.current);
+    }
+    buffer.clearRevealedRange();
+    onFocus?.();
+  }
+
+  function handleBlur() {
+    setHasFocus(false);
+    onBlur?.();
+  }
+
+  const paddingHorizontal = Math.max(
+    SPACING.page,
+    ((measuredWidth ?? windowWidth) - SIZES.textColumn) / 2,
+  );
+  return (
+    <View
+      style={styles.container}
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      <services.StyledTextInput
+        key={buffer.contentKey}
+        ref={inputRef}
+        paragraphs={buffer.paragraphs}
+        getRunStyle={getRunStyle}
+        separatorStyle={separatorStyle}
+        getSelection={() => buffer.selection}
+        style={[styles.input, getRunStyle('body', []), {paddingHorizontal}]}
+        accessibilityLabel={accessibilityLabel}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        editable={!isReadOnly}
+        autoFocus={hasFocus}
+        onChange={event => buffer.handleTextChange(event)}
+        onSelectionChange={handleSelectionChange}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  input: {flex: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.lg},
+});
