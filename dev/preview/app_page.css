@@ -33,17 +33,6 @@ html.has-keyboard {
   }
 }
 
-/* An action sheet moves only when its own size changes, and react-native-web
-   sends it no keyboard event. A delayed one-pixel change stands in for that. */
-div[style*='max-height'][style*='margin-top'][style*='padding-bottom'] {
-  border-bottom: 0 solid transparent;
-  transition: border-bottom-width 0s 100ms;
-
-  .has-keyboard & {
-    border-bottom-width: 1px;
-  }
-}
-
 #root {
   display: flex;
   flex-direction: column;

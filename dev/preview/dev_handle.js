@@ -1,4 +1,5 @@
 import {decodeBase64, encodeBase64} from '../../src/utils/encoding';
+import {installBackButton} from '../stand_ins/back_button';
 
 const SAMPLE_INSTALLERS = {};
 
@@ -36,6 +37,7 @@ export function createDevHandle(services) {
     setPhotoAccessDenied: isDenied => photoPicker.setAccessDenied(isDenied),
     setKeyboardSimulated: isSimulated => softKeyboard.setSimulated(isSimulated),
     setAppActive: isActive => appLifecycle.setActive(isActive),
+    pressBack: installBackButton(),
     getSharedTexts: () => systemActions.sharedTexts,
     getOpenSettingsCount: () => systemActions.openSettingsCount,
 

@@ -1,3 +1,13 @@
+import {FILE_ERROR, FileError} from '../../src/storage/file_error';
+
+// iOS refuses to copy over an existing file.
+async function copyPickedFile(file, projectFs, destinationPath) {
+  if (await projectFs.stat(destinationPath)) {
+    throw new FileError(FILE_ERROR.IO_ERROR, destinationPath);
+  }
+  await projectFs.writeBytes(destinationPath, await file.readBytes());
+}
+
 /**
  * Returns what `documentPicker.pickDirectory` resolves to. `files` is an array
  * of `{path, size, readBytes()}` with paths relative to the picked directory.
@@ -33,8 +43,8 @@ export function createPickedDirectory(projectFs, {name, files}) {
     name,
     list: async relativePath => [...getEntry(listings, relativePath).values()],
     async copyFile(relativePath, destinationPath) {
-      const bytes = await getEntry(filesByPath, relativePath).readBytes();
-      await projectFs.writeBytes(destinationPath, bytes);
+      const file = getEntry(filesByPath, relativePath);
+      await copyPickedFile(file, projectFs, destinationPath);
     },
     async release() {
       isReleased = true;
@@ -43,11 +53,10 @@ export function createPickedDirectory(projectFs, {name, files}) {
 }
 
 /** Returns what `documentPicker.pickFile` resolves to. */
-export function createPickedFile(projectFs, {name, size, readBytes}) {
+export function createPickedFile(projectFs, file) {
   return {
-    name,
-    size,
-    copyTo: async destinationPath =>
-      projectFs.writeBytes(destinationPath, await readBytes()),
+    name: file.name,
+    size: file.size,
+    copyTo: destinationPath => copyPickedFile(file, projectFs, destinationPath),
   };
 }

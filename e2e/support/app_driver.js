@@ -73,6 +73,9 @@ export function createAppDriver(page) {
       callHandle('setKeyboardSimulated', isSimulated),
     setActive: isActive => callHandle('setAppActive', isActive),
 
+    /** Presses Android's back button. In the preview only sheets and overlays hear it. */
+    pressBack: () => callHandle('pressBack'),
+
     /** Sends the app to the background, runs `task`, and brings the app back. */
     async runInBackground(task) {
       await app.setActive(false);

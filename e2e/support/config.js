@@ -38,6 +38,7 @@ export const BASE_CONFIG = {
     baseURL: BASE_URL,
     viewport: {width: DEVICES.phone.width, height: DEVICES.phone.height},
     locale: 'en-US',
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},

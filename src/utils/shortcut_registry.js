@@ -1,10 +1,8 @@
 /** Keys that a shortcut uses with no modifier. */
-export const PLAIN_KEYS = ['Escape', 'Enter', 'ArrowUp', 'ArrowDown'];
+const PLAIN_KEYS = ['Escape', 'Enter', 'ArrowUp', 'ArrowDown'];
 
 /** Keys that a shortcut uses with 'primary', and optionally 'shift' or 'alt'. */
-export const CHARACTER_KEYS = [
-  ..."abcdefghijklmnopqrstuvwxyz0123456789,./;'[]\\-=`",
-];
+const CHARACTER_KEYS = [..."abcdefghijklmnopqrstuvwxyz0123456789,./;'[]\\-=`"];
 
 // Select all, copy, paste and cut belong to the system.
 const RESERVED_IDS = ['primary+a', 'primary+c', 'primary+v', 'primary+x'];
@@ -15,7 +13,7 @@ export function getShortcutId({key, modifiers = []}) {
 }
 
 /** Returns whether both platforms can deliver `shortcut` without blocking typing. */
-export function isSupportedShortcut({key, modifiers = []}) {
+function isSupportedShortcut({key, modifiers = []}) {
   if (modifiers.length === 0) {
     return PLAIN_KEYS.includes(key);
   }
@@ -29,9 +27,24 @@ export function isSupportedShortcut({key, modifiers = []}) {
 /**
  * Returns the subscriptions behind a `keyCommands` service. Only the newest
  * handler of a shortcut runs, so Escape closes the topmost layer alone.
+ * `onChange(shortcuts)` receives the distinct shortcuts that have a handler,
+ * once for all the changes of one synchronous run.
  */
-export function createShortcutRegistry() {
+export function createShortcutRegistry({onChange} = {}) {
   let subscriptions = [];
+  let isChangePending = false;
+
+  async function setSubscriptions(newSubscriptions) {
+    subscriptions = newSubscriptions;
+    if (onChange && !isChangePending) {
+      isChangePending = true;
+      await Promise.resolve();
+      isChangePending = false;
+      const entries = subscriptions.map(({id, shortcut}) => [id, shortcut]);
+      onChange([...new Map(entries).values()]);
+    }
+  }
+
   return {
     /** Returns the function that unsubscribes. Throws on an unsupported shortcut. */
     subscribe(shortcut, handler) {
@@ -40,10 +53,10 @@ export function createShortcutRegistry() {
           `Unsupported shortcut: ${getShortcutId(shortcut)}`,
         );
       }
-      const subscription = {id: getShortcutId(shortcut), handler};
-      subscriptions = [subscription, ...subscriptions];
+      const subscription = {id: getShortcutId(shortcut), shortcut, handler};
+      setSubscriptions([subscription, ...subscriptions]);
       return () => {
-        subscriptions = subscriptions.filter(other => other !== subscription);
+        setSubscriptions(subscriptions.filter(other => other !== subscription));
       };
     },
 
