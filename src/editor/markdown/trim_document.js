@@ -39,7 +39,7 @@ const trimBlock = memoizeByIdentity(blockNode => {
 export function trimDocument(doc, source) {
   const nodes = [];
   for (const node of doc.children) {
-    if (node === source.blocks[node.attrs.sourceIndex]?.node) {
+    if (source.blocks[node.attrs.sourceIndex]?.node.eq(node)) {
       nodes.push(node);
     } else if (trimBlock(node).childCount > 0) {
       nodes.push(trimBlock(node));
