@@ -9,6 +9,7 @@ import {
 } from './browser_pickers';
 import {createMemoryServices} from './memory_services';
 import {Menu} from './menu';
+import {StyledTextInput} from './styled_text_input';
 
 /** Resolves to a stand-in for every service, for the preview. */
 export async function createBrowserServices() {
@@ -32,5 +33,6 @@ export async function createBrowserServices() {
     softKeyboard: createBrowserSoftKeyboard(),
     systemActions,
     Menu,
+    StyledTextInput,
   };
 }
