@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
-import App from './App';
 import {name as appName} from './app.json';
+import {createServices} from './src/api/services';
+import {App} from './src/screens/App';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createServices();
+
+function Deckle() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Deckle);

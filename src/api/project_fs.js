@@ -6,6 +6,7 @@ import {
   encodeBase64,
   encodeTextAsBase64,
 } from '../utils/encoding';
+import {convertPathToUri} from '../utils/file_uri';
 import {splitRelativePath} from '../utils/relative_path';
 
 // Both systems refuse writes while they still report some free space.
@@ -22,7 +23,7 @@ const describeEntry = entry => ({
  * Returns the directory that holds `Projects/`: the one of each platform that
  * other apps can edit. It is null while Android's shared storage is unmounted.
  */
-export function getRootPath(nativeFs, platformName) {
+function getRootPath(nativeFs, platformName) {
   if (platformName === 'ios') {
     return nativeFs.DocumentDirectoryPath;
   }
@@ -159,8 +160,7 @@ export function createProjectFs(nativeFs, platformName) {
     stat: path =>
       catchNotFound(runRead(path, nativeFs.stat).then(describeEntry), null),
 
-    getFileUri: async path =>
-      `file://${getAbsolutePath(path).replace(/[^/]+/g, encodeURIComponent)}`,
+    getFileUri: async path => convertPathToUri(getAbsolutePath(path)),
 
     /**
      * For the pickers only: creates the parents of `path`, calls
