@@ -1,0 +1,6 @@
+/** The command registry. */
+export class CommandStore {
+  constructor(root) {
+    this.root = root;
+  }
+}
