@@ -58,3 +58,11 @@ export function formatRelativeTime(timestamp, now = Date.now()) {
   }
   return dayCount === 1 ? i18n.t('time.dayAgo') : formatDate(timestamp, now);
 }
+
+/** Returns "3 books · 214,380 words". A null `wordCount` is left out. */
+export function formatProjectSize({bookCount, wordCount}) {
+  return joinDetails(
+    formatCount('books', bookCount),
+    wordCount !== null && formatCount('words', wordCount),
+  );
+}

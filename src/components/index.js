@@ -66,3 +66,6 @@ export {useServices, useStore} from './store_context';
 export {useDismissHandler} from './use_dismiss_handler';
 export {useIsKeyboardVisible} from './use_keyboard_visibility';
 export {getErrorMessage, useRunAction} from './use_run_action';
+export {SwatchSheet} from './forms/swatch_sheet';
+export {useNodeActions} from './manuscript/use_node_actions';
+export {SceneWarningBadge} from './warnings/warning_badges';

@@ -2,19 +2,18 @@ import {useCallback} from 'react';
 
 import {AppError} from '../domain/app_error';
 import {i18n} from '../locales';
-import {FILE_ERROR, FileError} from '../storage/file_error';
+import {FileError} from '../storage/file_error';
 import {useStore} from './store_context';
+
+function isExpectedError(error) {
+  return error instanceof AppError || error instanceof FileError;
+}
 
 /** Returns the sentence that tells the writer about `error`. */
 export function getErrorMessage(error) {
-  if (error instanceof AppError) {
-    return i18n.t(`errors.${error.code}`, error.params);
-  }
-  if (error instanceof FileError) {
-    const isStorageFull = error.code === FILE_ERROR.STORAGE_FULL;
-    return i18n.t(isStorageFull ? 'saveFailure.storageFull' : 'errors.file');
-  }
-  return i18n.t('errors.unexpected');
+  return isExpectedError(error)
+    ? i18n.t(`errors.${error.code}`, error.params)
+    : i18n.t('errors.unexpected');
 }
 
 /**
@@ -28,7 +27,8 @@ export function useRunAction() {
       try {
         return await action();
       } catch (error) {
-        if (!(error instanceof AppError || error instanceof FileError)) {
+        if (!isExpectedError(error)) {
+          // eslint-disable-next-line no-console -- A defect, which developers must see.
           console.error(error);
         }
         notices.show({message: getErrorMessage(error), tone: 'error'});

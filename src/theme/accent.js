@@ -6,7 +6,7 @@ extend([a11yPlugin, mixPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
 const LIGHTNESS_STEP = 0.01;
-const TINT_RATIO = 0.14;
+const TINT_RATIOS = [0.14, 0.1, 0.06, 0];
 
 /** Returns the WCAG contrast ratio of two colours, from 1 to 21. */
 export function getContrast(foreground, background) {
@@ -18,6 +18,13 @@ export function applyAlpha(color, alpha) {
   return colord(color).alpha(alpha).toRgbString();
 }
 
+// The strongest tint of the surface on which secondary text stays readable.
+function deriveTint(color, {surface, textSecondary}) {
+  return TINT_RATIOS.map(ratio =>
+    colord(surface).mix(color, ratio).toHex(),
+  ).find(tint => getContrast(textSecondary, tint) >= MIN_TEXT_CONTRAST);
+}
+
 /**
  * Returns the `accent` and `accentBackground` roles for a custom `hexColor`.
  * Only its lightness changes, until it reaches 4.5:1 on every ground of
@@ -25,9 +32,7 @@ export function applyAlpha(color, alpha) {
  */
 export function deriveAccentColors(hexColor, palette) {
   const baseColor = colord(hexColor).alpha(1);
-  const accentBackground = colord(palette.surface)
-    .mix(baseColor, TINT_RATIO)
-    .toHex();
+  const accentBackground = deriveTint(baseColor, palette);
   const grounds = [
     palette.background,
     palette.surface,

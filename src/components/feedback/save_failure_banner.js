@@ -28,7 +28,7 @@ export const SaveFailureBanner = observer(function SaveFailureBanner({style}) {
     <Banner
       tone="danger"
       icon={HardDrive}
-      title={t(isStorageFull ? 'saveFailure.storageFull' : 'saveFailure.other')}
+      title={t(isStorageFull ? 'errors.STORAGE_FULL' : 'saveFailure.other')}
       message={t('saveFailure.retrying')}
       action={{
         label: t('saveFailure.share'),

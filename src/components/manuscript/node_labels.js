@@ -14,6 +14,7 @@ const ROMAN_UNITS = [
   'IX',
 ];
 const MAX_ROMAN_NUMBER = 39;
+const LEADING_NUMERAL = /^(\d+|[IVXL]+)\b/;
 
 function formatRomanNumeral(number) {
   if (number > MAX_ROMAN_NUMBER) {
@@ -31,7 +32,10 @@ export function formatOrdinal(kind, number) {
 
 function hasOrdinalInTitle({kind, title}) {
   const prefix = i18n.t(`ordinals.${kind}`, {number: ''});
-  return title.toLowerCase().startsWith(prefix.toLowerCase());
+  return (
+    title.toLowerCase().startsWith(prefix.toLowerCase()) &&
+    LEADING_NUMERAL.test(title.slice(prefix.length))
+  );
 }
 
 /**
