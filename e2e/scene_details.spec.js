@@ -1,0 +1,67 @@
+import {expect, test} from './support/base';
+import {
+  getButton,
+  getRow,
+  getSheet,
+  pressSheetButton,
+  runMenuAction,
+} from './support/manuscript';
+import {buildCharacterFile, openSagaManuscript} from './support/saga';
+
+const getField = (page, name) => getSheet(page).getByRole('textbox', {name});
+
+async function expectSceneFileToContain(app, expectedText) {
+  await expect
+    .poll(async () => app.readFile(await app.waitForFile(/dock\.md$/)))
+    .toContain(expectedText);
+}
+
+test.beforeEach(async ({page, app}) => {
+  await openSagaManuscript(
+    {page, app},
+    {files: buildCharacterFile('Ilse', 'Market')},
+  );
+  await runMenuAction(page, 'Dock', 'Scene details');
+});
+
+test('Done saves a new title', async ({page}) => {
+  await getField(page, 'Title').fill('Quay');
+  await pressSheetButton(page, 'Done');
+  await expect(getRow(page, 'Quay')).toBeVisible();
+});
+
+test('an empty title keeps the sheet open', async ({page}) => {
+  await getField(page, 'Title').fill('');
+  await pressSheetButton(page, 'Done');
+  await expect(getSheet(page).getByRole('alert')).toBeVisible();
+});
+
+test('the point of view is one of the characters', async ({page, app}) => {
+  await pressSheetButton(page, 'Point of view: None');
+  await getSheet(page).getByRole('radio', {name: 'Ilse'}).click();
+  await expect(getButton(page, 'Point of view: Ilse')).toBeVisible();
+  await expectSceneFileToContain(app, 'povEntityId: ilse');
+});
+
+test('Done keeps a tag that is still being typed', async ({page, app}) => {
+  await getField(page, 'Tags').fill('heist');
+  await pressSheetButton(page, 'Done');
+  await expectSceneFileToContain(app, 'heist');
+});
+
+test('a tag can be removed', async ({page}) => {
+  await getField(page, 'Tags').fill('heist, sea');
+  await page.keyboard.press('Enter');
+  await pressSheetButton(page, 'Remove tag heist');
+  await expect(page.getByRole('button', {name: 'Remove tag'})).toHaveText([
+    'sea',
+  ]);
+});
+
+test("one scene's tags are suggested for another", async ({page}) => {
+  await getField(page, 'Tags').fill('heist');
+  await pressSheetButton(page, 'Done');
+  await runMenuAction(page, 'Bell', 'Scene details');
+  await pressSheetButton(page, 'Add tag heist');
+  await expect(getButton(page, 'Remove tag heist')).toBeVisible();
+});
