@@ -1,7 +1,12 @@
 import {decodeBase64, encodeBase64} from '../../src/utils/encoding';
+import {installSampleSeries} from '../sample';
+import {installLargeSeries} from '../sample/large_series';
 import {installBackButton} from '../stand_ins/back_button';
 
-const SAMPLE_INSTALLERS = {};
+const SAMPLE_INSTALLERS = {
+  series: installSampleSeries,
+  large: installLargeSeries,
+};
 
 /**
  * Returns the controls that the workbench and Playwright share. Each method

@@ -1,0 +1,2 @@
+/** Fills the world bible of the sample series. */
+export async function addSampleWorld() {}
