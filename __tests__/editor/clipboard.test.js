@@ -34,6 +34,7 @@ test('a paragraph moved to another scene takes its comment and a free footnote l
     markdown: 'A[^1]\n\nThe *sea* rose.[^2]\n\n[^1]: Once.\n\n[^2]: Twice.\n',
     comments: [{text: 'Which?', quote: 'rose'}],
   });
+  expect(source.buffer.comments.items).toEqual([]);
 });
 
 test('a copy leaves the comment on the original', () => {

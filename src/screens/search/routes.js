@@ -1,2 +1,4 @@
+import {SearchScreen} from './SearchScreen';
+
 /** This feature's screens, by route name. */
-export const searchRoutes = {};
+export const searchRoutes = {Search: SearchScreen};

@@ -136,4 +136,11 @@ export class EditorBufferComments {
         ),
     );
   }
+
+  /** Deletes those of `ids` that are detached, once their text is in another buffer. */
+  removeDetached(ids) {
+    this.items
+      .filter(item => item.isDetached && ids.includes(item.id))
+      .forEach(item => this.remove(item.id));
+  }
 }

@@ -68,8 +68,10 @@ export class EditorBufferInput {
     const marks = buffer.format.getPendingMarks(edit.start);
     buffer.format.clearPendingMarks();
     if (entry) {
-      pasteEntry(transaction, range, entry, buffer.source.reservedLabels);
+      const {reservedLabels} = buffer.source;
+      const commentIds = pasteEntry(transaction, range, entry, reservedLabels);
       buffer.applyUndoStep(transaction);
+      entry.owner.comments.removeDetached(commentIds);
       return;
     }
     if (edit.text === '') {

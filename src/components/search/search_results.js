@@ -1,0 +1,117 @@
+import {observer} from 'mobx-react';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native';
+
+import {createExcerpt} from '../../editor/text_search';
+import {createThemedStyles, FONTS, SIZES, SPACING} from '../../theme';
+import {AppText} from '../app_text';
+import {CardSegment} from '../cells/card';
+import {Row} from '../cells/row';
+import {SectionLabel} from '../cells/section_label';
+import {Touchable} from '../controls/touchable';
+import {formatCount, formatNumber, joinDetails} from '../formatting';
+import {ScreenList} from '../layout/screen_content';
+import {formatSceneLocation} from '../manuscript/node_labels';
+import {navigateTo} from '../navigation';
+import {useStore} from '../store_context';
+import {createSearchRows} from './search_rows';
+
+const SceneRow = observer(function SceneRow({sceneId, matchCount}) {
+  const scene = useStore().project.manuscript.getScene(sceneId);
+  return scene ? (
+    <Row
+      title={scene.title}
+      titleVariant="bodyStrong"
+      subtitle={formatSceneLocation(scene)}
+      value={formatNumber(matchCount)}
+    />
+  ) : null;
+});
+
+function MatchRow({sceneId, text, match}) {
+  const styles = useStyles();
+  const excerpt = createExcerpt(text, match);
+  return (
+    <Touchable
+      feedback="fill"
+      style={styles.excerpt}
+      onPress={() => navigateTo('Editor', {sceneId, selection: match})}>
+      <AppText variant="excerpt" numberOfLines={2}>
+        {excerpt.before}
+        <Text style={styles.match}>{excerpt.match}</Text>
+        {excerpt.after}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The `results` of a text search over scenes, as one card of excerpts a scene. */
+export function SearchResults({results}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [expandedIds, setExpandedIds] = useState([]);
+  const rows = useMemo(
+    () => createSearchRows(results, expandedIds),
+    [results, expandedIds],
+  );
+  const matchCount = results.reduce(
+    (total, {matches}) => total + matches.length,
+    0,
+  );
+
+  function renderRow({item: row}) {
+    const {type, sceneId, isLast} = row;
+    return (
+      <CardSegment
+        isFirst={type === 'scene'}
+        isLast={isLast}
+        style={isLast && styles.lastSegment}>
+        {type === 'scene' && (
+          <SceneRow sceneId={sceneId} matchCount={row.matchCount} />
+        )}
+        {type === 'match' && (
+          <MatchRow sceneId={sceneId} text={row.text} match={row.match} />
+        )}
+        {type === 'more' && (
+          <Row
+            title={t('search.showMore', {count: row.hiddenCount})}
+            titleVariant="bodyMedium"
+            color="accent"
+            onPress={() => setExpandedIds([...expandedIds, sceneId])}
+          />
+        )}
+      </CardSegment>
+    );
+  }
+
+  const summary = joinDetails(
+    t('search.matches', {count: matchCount}),
+    formatCount('scenes', results.length),
+  );
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={<SectionLabel title={summary} />}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  excerpt: {
+    minHeight: SIZES.row,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    justifyContent: 'center',
+  },
+  match: {
+    fontFamily: FONTS.serifBold,
+    color: colors.accent,
+    backgroundColor: colors.accentBackground,
+  },
+  lastSegment: {marginBottom: SPACING.md},
+}));
