@@ -38,7 +38,7 @@ export const states = [
       await app.setKeyboardSimulated(true);
       await getButton(page, 'New project').click();
       await getSheet(page).getByRole('textbox').fill('');
-      await pressSheetButton(page, 'Create');
+      await page.keyboard.press('Enter');
       await page.getByRole('alert').waitFor();
     },
   },

@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 import {SIZES, useTheme} from '../theme';
 
 /**
@@ -17,6 +19,9 @@ export function Icon({
       size={size}
       color={colors[color]}
       strokeWidth={strokeWidth}
+      style={styles.icon}
     />
   );
 }
+
+const styles = StyleSheet.create({icon: {flexShrink: 0}});

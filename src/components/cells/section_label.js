@@ -25,7 +25,7 @@ export function SectionLabel({title, detail, action, style}) {
           </AppText>
         )}
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -45,4 +45,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   title: {flex: 1},
+  action: {top: SPACING.xs},
 });

@@ -51,5 +51,5 @@ export function buildDeletionMessage(node, anchoredChanges) {
     i18n.t('deletion.retention'),
   ]
     .filter(Boolean)
-    .join('\n\n');
+    .join(' ');
 }

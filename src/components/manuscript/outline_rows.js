@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 
 import {SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
+import {Touchable} from '../controls/touchable';
 import {formatCount, formatNumber, joinDetails} from '../formatting';
 import {Icon} from '../icon';
 import {navigateTo} from '../navigation';
@@ -75,8 +76,20 @@ export const ChapterRow = observer(function ChapterRow({
           formatCount('scenes', node.scenes.length),
           formatCount('words', node.wordCount),
         )}
-        trailing={<DisclosureIcon isCollapsed={isCollapsed} />}
-        accessory={!node.isUnsorted && <StatusMenu chapter={node} />}
+        accessory={
+          <>
+            {!node.isUnsorted && <StatusMenu chapter={node} />}
+            {/* Repeats the row's own action, so it is not a second control. */}
+            <Touchable
+              aria-hidden
+              accessible={false}
+              focusable={false}
+              onPress={() => onToggle(node.id)}
+              style={styles.disclosure}>
+              <DisclosureIcon isCollapsed={isCollapsed} />
+            </Touchable>
+          </>
+        }
         feedback="opacity"
         aria-expanded={!isCollapsed}
         onPress={() => onToggle(node.id)}
@@ -135,5 +148,10 @@ export const SceneRow = observer(function SceneRow({node, parent, rowIndex}) {
 
 const styles = StyleSheet.create({
   act: {minHeight: SIZES.touchTarget, paddingLeft: SPACING.xs, gap: SPACING.xs},
-  chapter: {gap: SPACING.xs, paddingRight: SPACING.xs},
+  chapter: {paddingRight: SPACING.xs},
+  disclosure: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: SPACING.sm,
+  },
 });

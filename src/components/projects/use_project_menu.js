@@ -27,7 +27,7 @@ export function useProjectMenu() {
   async function deleteProject({id, name, bookCount}) {
     const isConfirmed = await sheets.confirm({
       title: t('deletion.title', {name}),
-      message: `${t('projects.deleteContents', {count: bookCount})}\n\n${t('deletion.retention')}`,
+      message: `${t('projects.deleteContents', {count: bookCount})} ${t('deletion.retention')}`,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

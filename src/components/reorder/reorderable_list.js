@@ -1,12 +1,19 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import {createContext, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 
-import {createThemedStyles, RADII, SIZES, SPACING} from '../../theme';
+import {createThemedStyles, OPACITY, RADII, SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Icon} from '../icon';
 import {ScreenList} from '../layout/screen_content';
@@ -55,12 +62,18 @@ function DragOverlay({label, pointerY, gapY}) {
  * index. A tree passes `getDropTargets(item)`, which returns the positions that
  * would move `item`, ascending by `gapIndex` (the row that the gap precedes).
  */
-export function ReorderableList({data, getDropTargets, onDrop, ...listProps}) {
+export function ReorderableList({
+  data,
+  renderItem,
+  getDropTargets,
+  onDrop,
+  ...listProps
+}) {
   const styles = useStyles();
   const listRef = useRef(null);
   const sessionRef = useRef(null);
   const propsRef = useRef(null);
-  const [draggedLabel, setDraggedLabel] = useState(null);
+  const [draggedRow, setDraggedRow] = useState(null);
   const pointerY = useSharedValue(0);
   const gapY = useSharedValue(null);
 
@@ -94,12 +107,12 @@ export function ReorderableList({data, getDropTargets, onDrop, ...listProps}) {
         },
       });
       sessionRef.current = session;
-      setDraggedLabel(label);
+      setDraggedRow({rowIndex, label});
       return {
         move: translationY => session.move(translationY),
         end(shouldDrop) {
           session.stop();
-          setDraggedLabel(null);
+          setDraggedRow(null);
           if (shouldDrop && session.target) {
             moveTo(session.target);
           }
@@ -110,12 +123,30 @@ export function ReorderableList({data, getDropTargets, onDrop, ...listProps}) {
     return {getMoves, startDrag};
   }, [gapY, pointerY]);
 
+  const renderRow = useCallback(
+    info => (
+      <View style={info.index === draggedRow?.rowIndex && styles.dragged}>
+        {renderItem(info)}
+      </View>
+    ),
+    [draggedRow, renderItem, styles],
+  );
+
   return (
     <ReorderContext value={controller}>
       <View style={styles.container}>
-        <ScreenList ref={listRef} data={data} {...listProps} />
-        {draggedLabel !== null && (
-          <DragOverlay label={draggedLabel} pointerY={pointerY} gapY={gapY} />
+        <ScreenList
+          ref={listRef}
+          data={data}
+          renderItem={renderRow}
+          {...listProps}
+        />
+        {draggedRow && (
+          <DragOverlay
+            label={draggedRow.label}
+            pointerY={pointerY}
+            gapY={gapY}
+          />
         )}
       </View>
     </ReorderContext>
@@ -133,7 +164,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   preview: {
     position: 'absolute',
     right: 0,
-    maxWidth: '70%',
+    width: '70%',
     height: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
     flexDirection: 'row',
@@ -145,5 +176,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
-  label: {flexShrink: 1},
+  label: {flexGrow: 1, flexShrink: 1},
+  dragged: {opacity: OPACITY.disabled},
 }));

@@ -13,11 +13,11 @@ export const SheetHost = observer(function SheetHost({children}) {
   const [sheets] = useState(() => new SheetStack(softKeyboard));
   return (
     <SheetStackContext value={sheets}>
-      <View style={styles.host}>
+      <View style={styles.fill}>
         <View
           aria-hidden={sheets.isOpen}
           collapsable={false}
-          style={styles.content}>
+          style={styles.fill}>
           {children}
         </View>
         {sheets.entries.map(entry => (
@@ -33,6 +33,5 @@ export const SheetHost = observer(function SheetHost({children}) {
 });
 
 const styles = StyleSheet.create({
-  host: {flex: 1, overflow: 'hidden'},
-  content: {flex: 1},
+  fill: {flex: 1},
 });

@@ -51,7 +51,7 @@ export const Projects = observer(function Projects() {
   }
 
   async function continueWriting() {
-    const {projectId, sceneId, selection} = library.lastEdit;
+    const {projectId, sceneId} = library.lastEdit;
     await store.openProject(projectId);
     const scene = store.project.manuscript.getScene(sceneId);
     if (scene) {
@@ -59,7 +59,7 @@ export const Projects = observer(function Projects() {
     }
     navigateTo(
       'Editor',
-      {sceneId, selection, shouldFocus: true},
+      {sceneId, shouldFocus: true},
       {tabRootName: 'Manuscript'},
     );
   }
