@@ -59,12 +59,17 @@ test('an overlong name is refused and kept', async ({page}) => {
   await expect(getField(page)).toHaveValue(name);
 });
 
-test('the keyboard covers neither the field nor the button', async ({
-  page,
-  app,
-}) => {
-  await page.setViewportSize({width: 360, height: 640});
-  await app.setKeyboardSimulated(true);
-  await expect(getField(page)).toBeInViewport({ratio: 1});
-  await expect(getButton(page, 'Create')).toBeInViewport({ratio: 1});
-});
+for (const viewport of [
+  {width: 360, height: 640},
+  {width: 844, height: 390},
+]) {
+  test(`at ${viewport.width}×${viewport.height} the keyboard covers neither the field nor the button`, async ({
+    page,
+    app,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.setKeyboardSimulated(true);
+    await expect(getField(page)).toBeInViewport({ratio: 1});
+    await expect(getButton(page, 'Create')).toBeInViewport({ratio: 1});
+  });
+}

@@ -38,8 +38,10 @@ export const states = [
       await app.setKeyboardSimulated(true);
       await getButton(page, 'New project').click();
       await getSheet(page).getByRole('textbox').fill('');
-      await page.keyboard.press('Enter');
+      await pressSheetButton(page, 'Create');
       await page.getByRole('alert').waitFor();
+      await getSheet(page).getByRole('textbox').focus();
+      await page.locator('html.has-keyboard').waitFor();
     },
   },
   {name: 'home', sample: 'series', reach: openFirstProject},

@@ -4,6 +4,7 @@ import {createThemedStyles, RADII, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Button} from '../controls/button';
 import {Icon} from '../icon';
+import {useIsShortWindow} from '../layout/use_is_short_window';
 
 const BADGE_SIZE = 88;
 const ICON_SIZE = 38;
@@ -23,11 +24,14 @@ export function EmptyState({
   isInline = false,
 }) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const content = (
     <View style={styles.content}>
-      <View style={styles.badge}>
-        <Icon icon={icon} size={ICON_SIZE} color="accent" />
-      </View>
+      {!isShortWindow && (
+        <View style={styles.badge}>
+          <Icon icon={icon} size={ICON_SIZE} color="accent" />
+        </View>
+      )}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -48,7 +52,10 @@ export function EmptyState({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.container, styles.raised]}>
+      contentContainerStyle={[
+        styles.container,
+        !isShortWindow && styles.raised,
+      ]}>
       {content}
     </ScrollView>
   );

@@ -7,9 +7,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, RADII, SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {IconButton} from '../controls/icon_button';
+import {useIsShortWindow} from '../layout/use_is_short_window';
 import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {SheetEntryContext} from './sheet_context';
 import {SheetScrollView} from './sheet_scroll_view';
+
+const MIN_BUTTON_WIDTH = 100;
 
 /**
  * The root of a component given to `sheets.open`: a dialog named `title`.
@@ -35,7 +38,11 @@ export function Sheet({
   const styles = useStyles();
   const {guardRef, dismiss} = useContext(SheetEntryContext);
   const insets = useSafeAreaInsets();
-  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  // Above a keyboard in landscape, a footer below the field would cover it.
+  const isFooterAtSide = useIsShortWindow() && isKeyboardVisible;
+  const bodyStyle = isFooterAtSide ? styles.bodyWithSideFooter : styles.body;
   const contentStyle = !isFlush && styles.content;
 
   useEffect(() => {
@@ -70,16 +77,22 @@ export function Sheet({
           />
         )}
       </View>
-      {isScrollable ? (
-        <SheetScrollView
-          style={styles.body}
-          contentContainerStyle={contentStyle}>
-          {children}
-        </SheetScrollView>
-      ) : (
-        <View style={[styles.body, contentStyle]}>{children}</View>
-      )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={[styles.main, isFooterAtSide && styles.mainWithSideFooter]}>
+        {isScrollable ? (
+          <SheetScrollView
+            style={bodyStyle}
+            contentContainerStyle={contentStyle}>
+            {children}
+          </SheetScrollView>
+        ) : (
+          <View style={[bodyStyle, contentStyle]}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.footer, isFooterAtSide && styles.sideFooter]}>
+            {footer}
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -123,7 +136,10 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
   },
   titles: {flex: 1, paddingVertical: SPACING.sm},
+  main: {flexShrink: 1},
+  mainWithSideFooter: {flexDirection: 'row'},
   body: {flexGrow: 0, flexShrink: 1},
+  bodyWithSideFooter: {flex: 1},
   content: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
@@ -134,6 +150,13 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingTop: SPACING.md,
     gap: SPACING.sm,
   },
+  sideFooter: {
+    minWidth: '30%',
+    maxWidth: '50%',
+    paddingLeft: 0,
+    paddingBottom: SPACING.xs,
+    justifyContent: 'flex-end',
+  },
   buttons: {flexDirection: 'row', gap: SPACING.md},
-  button: {flex: 1},
+  button: {flex: 1, minWidth: MIN_BUTTON_WIDTH},
 }));
