@@ -64,16 +64,25 @@ function isolateOrnament(transaction, position, isDeletion) {
 /** Enforces the schema's rules for scene breaks and headings in `{from, to}`. */
 export function normalizeBlocks(transaction, {from, to}, isDeletion = false) {
   const {doc} = transaction;
-  const leaves = [];
-  doc.nodesBetween(
-    doc.resolve(from).start(),
-    doc.resolve(to).end(),
-    (node, position, parentNode) => {
-      if (node.isLeaf && !node.isText) {
-        leaves.unshift({node, position, style: parentNode.attrs.style});
-      }
-    },
+  const start = doc.resolve(from);
+  const blockNodes = doc.children.slice(
+    start.index(0),
+    doc.resolve(to).index(0) + 1,
   );
+  const leaves = [];
+  let blockStart = start.start();
+  for (const blockNode of blockNodes) {
+    blockNode.forEach((node, offset) => {
+      if (!node.isText) {
+        leaves.unshift({
+          node,
+          position: blockStart + offset,
+          style: blockNode.attrs.style,
+        });
+      }
+    });
+    blockStart += blockNode.nodeSize;
+  }
   for (const {node, position, style} of leaves) {
     if (node.type === schema.nodes.ornament) {
       isolateOrnament(transaction, position, isDeletion);
@@ -94,17 +103,18 @@ export function replaceWithBlocks(transaction, {from, to}, blocks) {
   const end = transaction.doc.resolve(to);
   const hasTextAfter = to < end.end();
   const lastBlock = blocks[blocks.length - 1];
-  const slice = new Slice(
-    Fragment.fromArray([
-      ...blocks.slice(0, -1),
-      hasTextAfter ? end.parent.copy(lastBlock.content) : lastBlock,
-    ]),
-    1,
-    1,
-  );
+  const insertedBlocks = [
+    ...blocks.slice(0, -1),
+    hasTextAfter ? end.parent.copy(lastBlock.content) : lastBlock,
+  ];
+  const [firstBlock] = insertedBlocks;
+  // An inline slice spares ProseMirror from validating every block again.
+  const slice =
+    blocks.length === 1
+      ? new Slice(firstBlock.content, 0, 0)
+      : new Slice(Fragment.fromArray(insertedBlocks), 1, 1);
   transaction.step(new ReplaceStep(from, to, slice));
 
-  const firstBlock = slice.content.firstChild;
   const adoptsStyle =
     blocks.length === 1 && hasTextAfter
       ? !start.sameParent(end)

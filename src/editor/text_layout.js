@@ -8,11 +8,11 @@ import {getBlockStyle, schema} from './schema';
 import {countWords} from './word_count';
 
 /**
- * A layout is the plain text of a document: `{text, blocks, blockOffsets,
- * wordCount}`. A block is `{key, node, style, text, proseText, segments,
- * footnoteCount, wordCount}`, and a segment is `{node, text, start}` with
- * `start` relative to its block. A block object is reused for as long as its
- * node and footnote numbers stay the same, so it can key a cache.
+ * A layout is the plain text of a document: `{doc, text, blocks,
+ * blockOffsets, wordCount}`. A block is `{key, node, style, text, proseText,
+ * segments, footnoteCount, wordCount}`, and a segment is `{node, text, start}`
+ * with `start` relative to its block. A block is immutable and is reused across
+ * edits elsewhere, so it can key a cache.
  */
 
 let nextBlockKey = 0;
@@ -51,49 +51,109 @@ function createBlock(node, precedingFootnoteCount, key = nextBlockKey++) {
   };
 }
 
-/** Returns the layout of `doc`, reusing the unchanged blocks of `previous`. */
-export function createLayout(doc, previous = null) {
-  const nodes = doc.children;
-  const previousBlocks = previous?.blocks ?? [];
-  const indexShift = previousBlocks.length - nodes.length;
-  let suffixStart = nodes.length;
-  while (
-    suffixStart > 0 &&
-    previousBlocks[suffixStart - 1 + indexShift]?.node ===
-      nodes[suffixStart - 1]
-  ) {
-    suffixStart--;
-  }
+const EMPTY_LAYOUT = {text: '', blocks: [], blockOffsets: [], wordCount: 0};
 
-  const blocks = [];
-  const blockTexts = [];
-  const blockOffsets = [];
-  let offset = 0;
-  let footnoteCount = 0;
-  let wordCount = 0;
-  for (let index = 0; index < nodes.length; index++) {
-    let block;
-    if (index >= suffixStart) {
-      block = previousBlocks[index + indexShift];
-    } else if (index < suffixStart + indexShift) {
-      block = previousBlocks[index];
-    }
-    if (
-      block?.node !== nodes[index] ||
-      (block.footnoteCount > 0 &&
-        block.precedingFootnoteCount !== footnoteCount)
-    ) {
-      block = createBlock(nodes[index], footnoteCount, block?.key);
-    }
-    blocks[index] = block;
-    blockTexts[index] = block.text;
-    blockOffsets[index] = offset;
-    offset += block.text.length + BLOCK_SEPARATOR.length;
-    footnoteCount += block.footnoteCount;
-    wordCount += block.wordCount;
+function sumField(blocks, field) {
+  let total = 0;
+  for (let index = 0; index < blocks.length; index++) {
+    total += blocks[index][field];
   }
-  const text = blockTexts.join(BLOCK_SEPARATOR);
-  return {doc, text, blocks, blockOffsets, wordCount};
+  return total;
+}
+
+function countFootnoteNodes(nodes) {
+  return nodes
+    .flatMap(node => node.children)
+    .filter(child => child.type === schema.nodes.footnote).length;
+}
+
+/** Returns the index range to lay out again: `blocks` up to `oldEnd`, `nodes` up to `end`. */
+function findChangedRange(blocks, nodes) {
+  let start = 0;
+  let oldEnd = blocks.length;
+  let end = nodes.length;
+  while (start < oldEnd && blocks[start].node === nodes[start]) {
+    start++;
+  }
+  while (
+    start < oldEnd &&
+    start < end &&
+    blocks[oldEnd - 1].node === nodes[end - 1]
+  ) {
+    oldEnd--;
+    end--;
+  }
+  const isRenumbered =
+    end < nodes.length &&
+    sumField(blocks.slice(start, oldEnd), 'footnoteCount') !==
+      countFootnoteNodes(nodes.slice(start, end));
+  return isRenumbered
+    ? {start, oldEnd: blocks.length, end: nodes.length}
+    : {start, oldEnd, end};
+}
+
+/** Lays out `nodes` in place of `oldBlocks`. An edited block keeps its key. */
+function createBlocks(nodes, oldBlocks, precedingFootnoteCount) {
+  let footnoteCount = precedingFootnoteCount;
+  return nodes.map((node, index) => {
+    const oldBlock = oldBlocks[index];
+    const isReusable =
+      oldBlock?.node === node &&
+      (oldBlock.footnoteCount === 0 ||
+        oldBlock.precedingFootnoteCount === footnoteCount);
+    const block = isReusable
+      ? oldBlock
+      : createBlock(node, footnoteCount, oldBlock?.key);
+    footnoteCount += block.footnoteCount;
+    return block;
+  });
+}
+
+/** Returns the text of `layout` with `newBlocks` in place of `start` up to `end`. */
+function spliceText({text, blocks, blockOffsets}, start, end, newBlocks) {
+  const parts = newBlocks.map(block => block.text);
+  if (start > 0) {
+    parts.unshift(
+      text.slice(0, blockOffsets[start - 1] + blocks[start - 1].text.length),
+    );
+  }
+  if (end < blocks.length) {
+    parts.push(text.slice(blockOffsets[end]));
+  }
+  return parts.join(BLOCK_SEPARATOR);
+}
+
+/** Returns the layout of `doc`, reusing the unchanged blocks of `previous`. */
+export function createLayout(doc, previous = EMPTY_LAYOUT) {
+  const {start, oldEnd, end} = findChangedRange(previous.blocks, doc.children);
+  const precedingBlocks = previous.blocks.slice(0, start);
+  const oldBlocks = previous.blocks.slice(start, oldEnd);
+  const newBlocks = createBlocks(
+    doc.children.slice(start, end),
+    oldBlocks,
+    sumField(precedingBlocks, 'footnoteCount'),
+  );
+  const blocks = precedingBlocks.concat(
+    newBlocks,
+    previous.blocks.slice(oldEnd),
+  );
+
+  const blockOffsets = start > 0 ? previous.blockOffsets.slice(0, start) : [0];
+  const separatorLength = BLOCK_SEPARATOR.length;
+  for (let index = blockOffsets.length; index < blocks.length; index++) {
+    blockOffsets[index] =
+      blockOffsets[index - 1] + blocks[index - 1].text.length + separatorLength;
+  }
+  return {
+    doc,
+    text: spliceText(previous, start, oldEnd, newBlocks),
+    blocks,
+    blockOffsets,
+    wordCount:
+      previous.wordCount -
+      sumField(oldBlocks, 'wordCount') +
+      sumField(newBlocks, 'wordCount'),
+  };
 }
 
 /** Returns the index of the last block that starts at or before `offset`. */
