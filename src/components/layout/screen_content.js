@@ -1,10 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {startTransition, useMemo, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {SPACING} from '../../theme';
 import {useContentMargin} from './use_content_margin';
 
+const DRAW_DISTANCE = 250;
 // FlashList would otherwise scroll to keep a row in view when rows reorder.
 const FIXED_SCROLL_POSITION = {disabled: true};
 
@@ -45,9 +46,13 @@ export function ScreenScrollView({contentContainerStyle, ...props}) {
 
 /** A FlashList with the screen's side margins. Wrap rows in CardSegment. */
 export function ScreenList(props) {
+  // The first frame mounts only visible rows. The off-screen buffer follows.
+  const [drawDistance, setDrawDistance] = useState(0);
   return (
     <FlashList
       {...useScrollProps()}
+      drawDistance={drawDistance}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       {...props}
     />

@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {i18n} from '../../locales';
 import {SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Touchable} from '../controls/touchable';
@@ -101,11 +101,11 @@ export const ChapterRow = observer(function ChapterRow({
 
 /** A scene in its chapter's card. A tap opens it for reading. */
 export const SceneRow = observer(function SceneRow({node, parent, rowIndex}) {
-  const {t} = useTranslation();
   const hasComments = node.openCommentCount > 0;
   const details = [
     formatCount('words', node.wordCount),
-    hasComments && t('manuscript.comments', {count: node.openCommentCount}),
+    hasComments &&
+      i18n.t('manuscript.comments', {count: node.openCommentCount}),
   ];
   const wordCount = (
     <AppText aria-hidden variant="caption" color="textSecondary">

@@ -1,14 +1,14 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useContext, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 
+import {i18n} from '../../locales';
 import {SIZES} from '../../theme';
 import {IconButton} from '../controls/icon_button';
 import {useSheets} from '../sheets/sheet_context';
 import {ReorderContext} from './reorderable_list';
-import {useMoveActions} from './use_move_actions';
+import {MOVE_ACTIONS, useMoveActions} from './use_move_actions';
 
 // Below the touch slop of both platforms' scroll views, so the drag wins.
 const MIN_DRAG_DISTANCE = 4;
@@ -19,7 +19,6 @@ const MIN_DRAG_DISTANCE = 4;
  * show a menu that includes them; by default the menu holds only them.
  */
 export function DragHandle({rowIndex, label, onPress}) {
-  const {t} = useTranslation();
   const sheets = useSheets();
   const controller = useContext(ReorderContext);
   const getMoveActions = useMoveActions(rowIndex);
@@ -73,12 +72,9 @@ export function DragHandle({rowIndex, label, onPress}) {
           icon={GripVertical}
           size={SIZES.iconMedium}
           color="textSecondary"
-          label={t('common.moreFor', {name: label})}
+          label={i18n.t('common.moreFor', {name: label})}
           onPress={handlePress}
-          accessibilityActions={[
-            {name: 'moveUp', label: t('common.moveUp')},
-            {name: 'moveDown', label: t('common.moveDown')},
-          ]}
+          accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
         />
       </View>
