@@ -1,6 +1,106 @@
+import {action, computed, makeObservable, observableRef} from 'mobx';
+import {
+  clampDate,
+  createDefaultCalendar,
+  getEpochDate,
+  isDateInCalendar,
+  normalizeCalendar,
+} from '../../domain/calendar';
+import {buildTimeline} from '../../domain/timeline';
+import {i18n} from '../../locales';
+import {formatDate} from './date_formats';
+import {EventStore} from './EventStore';
+import {PlotlineStore} from './PlotlineStore';
+import {SmartListStore} from './SmartListStore';
+
+const DEFAULT_CALENDAR = createDefaultCalendar(
+  i18n.t('plan.defaultCalendar.months', {returnObjects: true}),
+  i18n.t('plan.defaultCalendar.weekDays', {returnObjects: true}),
+);
+
 /** The plotlines, events, calendar and smart lists of a project. */
 export class PlanStore {
+  /** Whether the timeline and the calendar show all books, or the current one. */
+  isSeriesShown = false;
+
   constructor(project) {
     this.project = project;
+    this.plotlines = new PlotlineStore(project);
+    this.events = new EventStore(project);
+    this.smartLists = new SmartListStore(project, this.plotlines);
+    makeObservable(this, {
+      isSeriesShown: observableRef,
+      calendar: computed({keepAlive: true}),
+      timeline: computed,
+      setSeriesShown: action,
+    });
+  }
+
+  /** The calendar of all books. Always in range, whatever its file says. */
+  get calendar() {
+    const calendar = this.project.worldRecord.data.calendar;
+    return normalizeCalendar(calendar ?? DEFAULT_CALENDAR, DEFAULT_CALENDAR);
+  }
+
+  /** The result of buildTimeline for the books that are shown. */
+  get timeline() {
+    const {manuscript, currentBook} = this.project;
+    return this.isSeriesShown || !currentBook
+      ? buildTimeline(manuscript.books, this.events.values)
+      : buildTimeline([currentBook], this.events.listForBook(currentBook.id));
+  }
+
+  setSeriesShown(isSeriesShown) {
+    this.isSeriesShown = isSeriesShown;
+  }
+
+  /** Replaces the calendar. No story date changes, even if its day is gone. */
+  setCalendar(calendar) {
+    this.project.worldRecord.update(data => ({
+      ...data,
+      calendar: {...data.calendar, ...calendar},
+    }));
+  }
+
+  /** Sets or, with null, clears the date of `{kind: 'scene' | 'event', id}`. */
+  setStoryDate({kind, id}, storyDate) {
+    if (kind === 'event') {
+      this.events.setDate(id, storyDate);
+    } else {
+      this.project.manuscript.updateScene(id, {storyDate});
+    }
+  }
+
+  /** Returns "5 Bloom 412", also for a date outside the calendar. */
+  formatStoryDate(date, pattern = 'full') {
+    return formatDate(this.calendar, date, pattern);
+  }
+
+  /** Returns whether `date` is set, and names a day that the calendar lacks. */
+  isOutsideCalendar(date) {
+    return Boolean(date) && !isDateInCalendar(this.calendar, date);
+  }
+
+  /** Counts the scenes and events whose day `calendar` would lack. */
+  countDatesOutside(calendar) {
+    return [...this.project.manuscript.scenes, ...this.events.values].filter(
+      ({storyDate}) => storyDate && !isDateInCalendar(calendar, storyDate),
+    ).length;
+  }
+
+  /**
+   * Returns the day at which to start looking for a date: that of the nearest
+   * dated scene up to `scene`, else of the nearest after it, else the epoch.
+   */
+  suggestDate(scene = this.project.currentBook?.scenes[0]) {
+    const {scenes} = this.project.manuscript;
+    const endIndex = (scene?.seriesIndex ?? scenes.length) + 1;
+    const datedScene = [
+      ...scenes.slice(0, endIndex).reverse(),
+      ...scenes.slice(endIndex),
+    ].find(({storyDate}) => storyDate);
+    return datedScene
+      ? clampDate(this.calendar, datedScene.storyDate)
+      : getEpochDate(this.calendar);
   }
 }

@@ -1,0 +1,75 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import {createThemedStyles, RADII, SIZES, SPACING} from '../../theme';
+import {AppText} from '../app_text';
+import {Dot} from '../cells/dot';
+import {Touchable} from '../controls/touchable';
+
+const MAX_DOT_COUNT = 4;
+const DOT_SIZE = 6;
+
+/**
+ * One day of a MonthGrid. `weekDayName` is shown above the number, and
+ * `dotColors` beneath it. `onPress` receives `day`.
+ */
+export const DayCell = memo(function DayCell({
+  day,
+  label,
+  weekDayName,
+  dotColors = [],
+  isSelected,
+  isDropTarget,
+  onPress,
+}) {
+  const styles = useStyles();
+  const highlightColor = isDropTarget ? 'onAccent' : isSelected && 'accent';
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      aria-pressed={isSelected}
+      accessibilityState={{selected: isSelected}}
+      feedback="fill"
+      onPress={() => onPress(day)}
+      style={[
+        styles.cell,
+        isSelected && styles.selected,
+        isDropTarget && styles.dropTarget,
+      ]}>
+      {weekDayName !== undefined && (
+        <AppText
+          variant="tabLabel"
+          color={highlightColor || 'textSecondary'}
+          numberOfLines={1}>
+          {weekDayName}
+        </AppText>
+      )}
+      <AppText
+        variant={isSelected ? 'bodyStrong' : 'body'}
+        color={highlightColor || 'text'}
+        numberOfLines={1}>
+        {day}
+      </AppText>
+      <View style={styles.dots}>
+        {dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
+          <Dot key={index} color={color} size={DOT_SIZE} />
+        ))}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({colors}) => ({
+  cell: {
+    flex: 1,
+    minHeight: SIZES.row,
+    paddingVertical: SPACING.xs,
+    gap: SPACING.xxs,
+    borderRadius: RADII.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: {backgroundColor: colors.accentBackground},
+  dropTarget: {backgroundColor: colors.accent},
+  dots: {height: DOT_SIZE, flexDirection: 'row', gap: SPACING.xxs},
+}));

@@ -1,0 +1,119 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {getWeekDayIndex} from '../../domain/calendar';
+import {layOutMonth} from '../../domain/month_layout';
+import {createThemedStyles, SIZES, SPACING} from '../../theme';
+import {AppText} from '../app_text';
+import {useStore} from '../store_context';
+import {DayCell} from './day_cell';
+
+const MAX_FULL_NAME_LENGTH = 6;
+const ABBREVIATION_LENGTH = 3;
+
+/** Abbreviates all `names` or none: only if one is long and they stay distinct. */
+function abbreviateNames(names) {
+  const abbreviations = names.map(name =>
+    Array.from(name).slice(0, ABBREVIATION_LENGTH).join(''),
+  );
+  const shouldAbbreviate =
+    names.some(name => name.length > MAX_FULL_NAME_LENGTH) &&
+    new Set(abbreviations).size === names.length;
+  return shouldAbbreviate ? abbreviations : names;
+}
+
+/** Returns the layout of the month of `date` whose days are full touch targets in `width`. */
+export function layOutMonthInWidth(calendar, date, width) {
+  const maxColumnCount = Math.max(Math.floor(width / SIZES.touchTarget), 1);
+  return layOutMonth(calendar, date, maxColumnCount);
+}
+
+/**
+ * The month of `date`, drawn by `layout` (from layOutMonthInWidth). `dotsByDay`
+ * maps a day to one colour for each of its items. `rowsRef` receives the view
+ * that holds the rows. Where a week wraps, each day names its own weekday.
+ */
+export const MonthGrid = observer(function MonthGrid({
+  date,
+  layout,
+  selectedDay,
+  dropTargetDay,
+  dotsByDay,
+  rowsRef,
+  onPressDay,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {plan} = useStore().project;
+  const {calendar} = plan;
+  const shortNames = abbreviateNames(calendar.weekDays);
+  const isWrapped = layout.rowsPerWeek > 1;
+
+  function renderDay(day, columnIndex) {
+    if (day === null) {
+      return <View key={columnIndex} style={styles.column} />;
+    }
+    const weekDayIndex = getWeekDayIndex(calendar, {...date, day});
+    const dotColors = dotsByDay?.get(day);
+    const label = [
+      calendar.weekDays[weekDayIndex],
+      plan.formatStoryDate({...date, day}),
+      dotColors && t('plan.calendar.itemCount', {count: dotColors.length}),
+    ];
+    return (
+      <DayCell
+        key={columnIndex}
+        day={day}
+        label={label.filter(Boolean).join(', ')}
+        weekDayName={isWrapped ? shortNames[weekDayIndex] : undefined}
+        dotColors={dotColors}
+        isSelected={day === selectedDay}
+        isDropTarget={day === dropTargetDay}
+        onPress={onPressDay}
+      />
+    );
+  }
+
+  return (
+    <View>
+      {!isWrapped && (
+        <View aria-hidden style={styles.row}>
+          {Array.from({length: layout.columnCount}, (_, index) => (
+            <AppText
+              key={index}
+              variant="tabLabel"
+              color="textSecondary"
+              numberOfLines={1}
+              style={[styles.column, styles.weekDay]}>
+              {shortNames[index % shortNames.length]}
+            </AppText>
+          ))}
+        </View>
+      )}
+      <View ref={rowsRef} collapsable={false}>
+        {layout.rows.map(({days, isWeekStart}, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {isWrapped && isWeekStart && rowIndex > 0 && (
+              <View style={styles.weekDivider} />
+            )}
+            {days.map(renderDay)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {flexDirection: 'row'},
+  column: {flex: 1},
+  weekDay: {paddingVertical: SPACING.sm, textAlign: 'center'},
+  weekDivider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: SIZES.border,
+    backgroundColor: colors.border,
+  },
+}));

@@ -1,0 +1,60 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import {clampDate, isSameMonth} from '../../domain/calendar';
+import {SIZES, SPACING} from '../../theme';
+import {Button} from '../controls/button';
+import {Banner} from '../feedback/banner';
+import {Sheet} from '../sheets/sheet';
+import {useStore} from '../store_context';
+import {MonthBar} from './month_bar';
+import {layOutMonthInWidth, MonthGrid} from './month_grid';
+
+/** The sheet of `pickStoryDate`. */
+export const StoryDateSheet = observer(function StoryDateSheet({
+  title,
+  value,
+  suggestedDate,
+  close,
+}) {
+  const {t} = useTranslation();
+  const {plan} = useStore().project;
+  const [requestedDate, setRequestedDate] = useState(
+    () => value ?? suggestedDate ?? plan.suggestDate(),
+  );
+  const date = clampDate(plan.calendar, requestedDate);
+  const gridWidth =
+    Math.min(useSafeAreaFrame().width, SIZES.sheet) - 2 * SPACING.lg;
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={value ? plan.formatStoryDate(value) : t('plan.picker.hint')}
+      footer={
+        value && (
+          <Button
+            variant="secondary"
+            label={t('plan.actions.clearDate')}
+            onPress={() => close(null)}
+          />
+        )
+      }>
+      {plan.isOutsideCalendar(value) && (
+        <Banner icon={TriangleAlert} message={t('plan.picker.outside')} />
+      )}
+      <View>
+        <MonthBar date={date} onChange={setRequestedDate} />
+        <MonthGrid
+          date={date}
+          layout={layOutMonthInWidth(plan.calendar, date, gridWidth)}
+          selectedDay={value && isSameMonth(value, date) ? value.day : null}
+          onPressDay={day => close({...date, day})}
+        />
+      </View>
+    </Sheet>
+  );
+});

@@ -1,0 +1,64 @@
+/** The filters of a smart list that matches every scene. */
+export const EMPTY_FILTERS = {
+  status: [],
+  plotlineIds: [],
+  povIds: [],
+  tags: [],
+  minWords: null,
+  maxWords: null,
+  actIds: [],
+  hasComments: null,
+};
+
+/** The inclusive range of `minWords` and `maxWords`. */
+export const WORD_COUNT_RANGE = {min: 0, max: 9_999_999};
+
+function getTagKey(tag) {
+  return tag.normalize('NFC').toLowerCase();
+}
+
+/** Returns whether two sets of filters hold the same values, in any order. */
+export function areFiltersEqual(first, second) {
+  return Object.keys(EMPTY_FILTERS).every(key =>
+    Array.isArray(first[key])
+      ? first[key].length === second[key].length &&
+        first[key].every(value => second[key].includes(value))
+      : first[key] === second[key],
+  );
+}
+
+/**
+ * Returns the `scenes` that pass every filter that is set. The values within a
+ * filter are alternatives, and one whose target is gone matches no scene.
+ *
+ * `getPlotlineBookId(id)` returns the id of the book that has a plotline, and
+ * `hasEntity(id)` whether an entity exists.
+ */
+export function filterScenes(scenes, filters, {getPlotlineBookId, hasEntity}) {
+  const {status, plotlineIds, povIds, minWords, maxWords, actIds, hasComments} =
+    filters;
+  const tagKeys = filters.tags.map(getTagKey);
+  const predicates = [
+    status.length > 0 && (scene => status.includes(scene.chapter.status)),
+    actIds.length > 0 && (scene => actIds.includes(scene.act.id)),
+    minWords !== null && (scene => scene.wordCount >= minWords),
+    maxWords !== null && (scene => scene.wordCount <= maxWords),
+    povIds.length > 0 &&
+      (({povEntityId}) =>
+        povIds.includes(povEntityId) && hasEntity(povEntityId)),
+    plotlineIds.length > 0 &&
+      (scene =>
+        scene.plotlineIds.some(
+          id =>
+            plotlineIds.includes(id) && getPlotlineBookId(id) === scene.book.id,
+        )),
+    tagKeys.length > 0 &&
+      (scene => scene.tags.some(tag => tagKeys.includes(getTagKey(tag)))),
+    hasComments !== null &&
+      (scene => scene.openCommentCount > 0 === hasComments),
+  ].filter(Boolean);
+  return predicates.reduce(
+    (matches, predicate) => matches.filter(predicate),
+    scenes,
+  );
+}
