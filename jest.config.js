@@ -9,6 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'entities',
   'js-yaml',
   'markdown-it',
+  'mobx[^/]*',
   'nanoid',
   'syllable',
 ];

@@ -13,7 +13,7 @@ function describeFile(filePath, roundTime = time => time) {
     name: path.basename(filePath),
     path: filePath,
     size: stats.size,
-    mtime: new Date(roundTime(Math.trunc(stats.mtimeMs))),
+    mtime: new Date(roundTime(stats.mtime.getTime())),
     isFile: () => stats.isFile(),
     isDirectory: () => stats.isDirectory(),
   };

@@ -1,0 +1,63 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {installSampleSeries} from '../../dev/sample';
+import {
+  deviceFs,
+  findByRole,
+  findByText,
+  pressControl,
+  renderPhoneApp,
+} from './support/phone_app';
+
+async function submitPrompt(text) {
+  const field = await screen.findByLabelText(/name|title/i);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing');
+}
+
+async function createProject() {
+  await renderPhoneApp();
+  await pressControl('button', 'Add project');
+  await submitPrompt('Saga');
+  await findByRole('button', 'Add book');
+}
+
+test('a fresh install offers to create a project', async () => {
+  await renderPhoneApp();
+  expect(await findByText('Create your first project')).toBeOnTheScreen();
+});
+
+test("a new project is a directory in the phone's storage", async () => {
+  await createProject();
+  const {name} = JSON.parse(await deviceFs.read('Projects/Saga/project.json'));
+  expect(name).toBe('Saga');
+});
+
+test('Project Home lists the books of a project', async () => {
+  await renderPhoneApp(installSampleSeries);
+  await pressControl('button', /^The Salt Meridian/);
+  expect(await findByText('The Drowned Road')).toBeOnTheScreen();
+});
+
+test('Manuscript lists the scenes of a book', async () => {
+  await renderPhoneApp(installSampleSeries);
+  await pressControl('button', /^The Salt Meridian/);
+  await pressControl('button', /^Low Water/);
+  expect(await findByText('The harbour at dawn')).toBeOnTheScreen();
+});
+
+test('Recently deleted opens from Project Home', async () => {
+  await createProject();
+  await pressControl('button', /^Recently deleted/);
+  expect(await findByText('Nothing deleted')).toBeOnTheScreen();
+});
+
+test('every tab opens over the sample series', async () => {
+  await renderPhoneApp(installSampleSeries);
+  await pressControl('button', /^The Salt Meridian/);
+  await findByRole('button', 'Add book');
+  for (const tab of screen.getAllByRole('tab')) {
+    const name = tab.props.accessibilityLabel;
+    await pressControl('tab', name);
+    expect(await findByRole('tab', name)).toBeSelected();
+  }
+});

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {AppRegistry, Platform} from 'react-native';
+import RNFS from 'react-native-fs';
+import {createProjectFs} from '../../../src/api/project_fs';
+
+// File calls are real, and the machine may be busy.
+const WAIT_OPTIONS = {timeout: 15_000};
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../../index');
+const [, getRootComponent] = registerComponent.mock.lastCall;
+
+/** The phone's files, as another app sees them. */
+export const deviceFs = createProjectFs(RNFS, Platform.OS);
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await deviceFs.remove('Projects');
+  jest.spyOn(console, 'error').mockReset();
+});
+
+// Stores finish file calls at any time, so updates outside act() are expected.
+afterEach(() => {
+  const errors = console.error.mock.calls.filter(
+    ([message]) => !String(message).includes('not wrapped in act'),
+  );
+  expect(errors).toEqual([]);
+});
+
+/**
+ * Renders the component that index.js registers, on a fresh install. The
+ * optional `installFiles(deviceFs)` runs first. Any console error fails the test.
+ */
+export async function renderPhoneApp(installFiles) {
+  await installFiles?.(deviceFs);
+  const RootComponent = getRootComponent();
+  render(<RootComponent />);
+  await findByRole('tab', 'Projects');
+}
+
+/** Resolves to the first element with `role` and `name` once there is one. */
+export async function findByRole(role, name) {
+  return (await screen.findAllByRole(role, {name}, WAIT_OPTIONS))[0];
+}
+
+/** Resolves to the first element that shows `text` once there is one. */
+export async function findByText(text) {
+  return (await screen.findAllByText(text, {}, WAIT_OPTIONS))[0];
+}
+
+/** Presses the first control with `role` and `name` once there is one. */
+export async function pressControl(role, name) {
+  fireEvent.press(await findByRole(role, name));
+}
