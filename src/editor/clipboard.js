@@ -4,7 +4,7 @@ import {SUPERSCRIPT_DIGITS} from './display_text';
 import {createLabelAllocator} from './footnotes';
 import {replaceWithBlocks} from './replace_content';
 import {getCommentIds, schema} from './schema';
-import {toPositionRange} from './text_layout';
+import {toPositionRange} from './text_offsets';
 
 const MAX_ENTRY_COUNT = 4;
 

@@ -1,6 +1,7 @@
 import {Transform} from 'prosemirror-transform';
 import {getCommentIds, schema} from './schema';
-import {createLayout, toOffset, toPositionRange} from './text_layout';
+import {createLayout} from './text_layout';
+import {toOffset, toPositionRange} from './text_offsets';
 
 /**
  * A comment is a record in `doc.attrs.comments` plus a mark on its text. A

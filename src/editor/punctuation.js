@@ -5,8 +5,9 @@ import {findTextEdit, getEditSize} from './text_edits';
 
 const MAX_TYPED_LENGTH = 64;
 
-function getTextBefore(doc, position) {
-  return doc.textBetween(doc.resolve(position).start(), position, null, node =>
+/** Returns the text before `position` in the caret's block, one character a node. */
+function getTextBefore({$head: caret}, position) {
+  return caret.parent.textBetween(0, position - caret.start(), null, node =>
     node.type === schema.nodes.lineBreak ? '\n' : '\ufffc',
   );
 }
@@ -44,7 +45,7 @@ export function applyPunctuation(transaction, typedText, removedText, preset) {
     return transaction;
   }
   for (const character of typedText) {
-    const before = getTextBefore(transaction.doc, position);
+    const before = getTextBefore(transaction.selection, position);
     const substitution = findSubstitution(before, character, preset);
     if (substitution) {
       const {removedCount, text} = substitution;

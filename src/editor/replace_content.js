@@ -64,11 +64,9 @@ function isolateOrnament(transaction, position, isDeletion) {
 /** Enforces the schema's rules for scene breaks and headings in `{from, to}`. */
 export function normalizeBlocks(transaction, {from, to}, isDeletion = false) {
   const {doc} = transaction;
-  const start = doc.resolve(from);
-  const blockNodes = doc.children.slice(
-    start.index(0),
-    doc.resolve(to).index(0) + 1,
-  );
+  const end = doc.resolve(to);
+  const start = from >= end.start() ? end : doc.resolve(from);
+  const blockNodes = doc.children.slice(start.index(0), end.index(0) + 1);
   const leaves = [];
   let blockStart = start.start();
   for (const blockNode of blockNodes) {

@@ -109,8 +109,8 @@ function createBlocks(nodes, oldBlocks, precedingFootnoteCount) {
   });
 }
 
-/** Returns the text of `layout` with `newBlocks` in place of `start` up to `end`. */
-function spliceText({text, blocks, blockOffsets}, start, end, newBlocks) {
+/** Returns the text of a layout, in parts, with `newBlocks` in place of `start` up to `end`. */
+function getTextParts({text, blocks, blockOffsets}, start, end, newBlocks) {
   const parts = newBlocks.map(block => block.text);
   if (start > 0) {
     parts.unshift(
@@ -120,11 +120,27 @@ function spliceText({text, blocks, blockOffsets}, start, end, newBlocks) {
   if (end < blocks.length) {
     parts.push(text.slice(blockOffsets[end]));
   }
-  return parts.join(BLOCK_SEPARATOR);
+  return parts;
 }
 
-/** Returns the layout of `doc`, reusing the unchanged blocks of `previous`. */
-export function createLayout(doc, previous = EMPTY_LAYOUT) {
+/** Returns true if `text` equals the joined `parts`, without building that string. */
+function isJoinOf(text, parts) {
+  let offset = 0;
+  const hasAllParts = parts.every((part, index) => {
+    const separator = index > 0 ? BLOCK_SEPARATOR : '';
+    const hasSeparator = text.startsWith(separator, offset);
+    offset += separator.length + part.length;
+    return hasSeparator && text.slice(offset - part.length, offset) === part;
+  });
+  return hasAllParts && offset === text.length;
+}
+
+/**
+ * Returns the layout of `doc`, reusing the unchanged blocks of `previous`. It
+ * also reuses the string `expectedText` if that is its text, which is much
+ * cheaper than allocating a long one.
+ */
+export function createLayout(doc, previous = EMPTY_LAYOUT, expectedText = '') {
   const {start, oldEnd, end} = findChangedRange(previous.blocks, doc.children);
   const precedingBlocks = previous.blocks.slice(0, start);
   const oldBlocks = previous.blocks.slice(start, oldEnd);
@@ -144,9 +160,12 @@ export function createLayout(doc, previous = EMPTY_LAYOUT) {
     blockOffsets[index] =
       blockOffsets[index - 1] + blocks[index - 1].text.length + separatorLength;
   }
+  const parts = getTextParts(previous, start, oldEnd, newBlocks);
   return {
     doc,
-    text: spliceText(previous, start, oldEnd, newBlocks),
+    text: isJoinOf(expectedText, parts)
+      ? expectedText
+      : parts.join(BLOCK_SEPARATOR),
     blocks,
     blockOffsets,
     wordCount:
@@ -154,65 +173,4 @@ export function createLayout(doc, previous = EMPTY_LAYOUT) {
       sumField(oldBlocks, 'wordCount') +
       sumField(newBlocks, 'wordCount'),
   };
-}
-
-/** Returns the index of the last block that starts at or before `offset`. */
-export function findBlockIndex({blockOffsets}, offset) {
-  let low = 0;
-  let high = blockOffsets.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (blockOffsets[middle] <= offset) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
-}
-
-/**
- * Converts a text offset to a document position. An offset inside a block
- * separator, a scene break or a footnote marker moves to its start if `bias` is
- * negative, and to its end otherwise.
- */
-export function toPosition(layout, offset, bias = -1) {
-  const blockIndex = findBlockIndex(layout, offset);
-  const {blocks} = layout;
-  let position = 1;
-  for (let index = 0; index < blockIndex; index++) {
-    position += blocks[index].node.content.size + 2;
-  }
-  const blockOffset = Math.max(0, offset - layout.blockOffsets[blockIndex]);
-  for (const {node, text, start} of blocks[blockIndex].segments) {
-    if (blockOffset < start + text.length) {
-      if (node.isText) {
-        return position + blockOffset - start;
-      }
-      return blockOffset > start && bias > 0 ? position + 1 : position;
-    }
-    position += node.nodeSize;
-  }
-  const isInSeparator =
-    blockOffset > blocks[blockIndex].text.length &&
-    blockIndex < blocks.length - 1;
-  return isInSeparator && bias > 0 ? position + 2 : position;
-}
-
-/** Converts a text range to `{from, to}`, widened to whole nodes. */
-export function toPositionRange(layout, {start, end}) {
-  const from = toPosition(layout, start);
-  return {from, to: start === end ? from : toPosition(layout, end, 1)};
-}
-
-/** Converts a position inside a block of `layout.doc` to a text offset. */
-export function toOffset(layout, position) {
-  const resolved = layout.doc.resolve(position);
-  const blockIndex = resolved.index(0);
-  const block = layout.blocks[blockIndex];
-  const segment = block.segments[resolved.index()];
-  return (
-    layout.blockOffsets[blockIndex] +
-    (segment ? segment.start + resolved.textOffset : block.text.length)
-  );
 }

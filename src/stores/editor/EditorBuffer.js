@@ -18,12 +18,12 @@ import {
 import {createId} from '../../domain/ids';
 import {parseContent, serializeContent} from '../../editor/content';
 import {replaceWithText} from '../../editor/replace_content';
+import {createLayout} from '../../editor/text_layout';
 import {
-  createLayout,
   findBlockIndex,
   toOffset,
   toPositionRange,
-} from '../../editor/text_layout';
+} from '../../editor/text_offsets';
 import {EditorBufferComments} from './EditorBufferComments';
 import {EditorBufferFind} from './EditorBufferFind';
 import {EditorBufferFootnotes} from './EditorBufferFootnotes';
@@ -219,10 +219,14 @@ export class EditorBuffer {
     });
   }
 
-  applyTransaction(transaction) {
+  applyTransaction(transaction, expectedText) {
     this.editorState = this.editorState.apply(transaction);
     if (transaction.docChanged) {
-      this.layout = createLayout(this.editorState.doc, this.layout);
+      this.layout = createLayout(
+        this.editorState.doc,
+        this.layout,
+        expectedText,
+      );
       this.clearRevealedRange();
     }
   }

@@ -2,7 +2,7 @@ import {computed, computedStruct, makeObservable} from 'mobx';
 import {createId} from '../../domain/ids';
 import {EMPTY_ANCHOR, readComments} from '../../editor/comments';
 import {getCommentIds, schema} from '../../editor/schema';
-import {toPositionRange} from '../../editor/text_layout';
+import {toPositionRange} from '../../editor/text_offsets';
 
 const WORD = /[\p{L}\p{M}\p{N}]+(?:['’-][\p{L}\p{M}\p{N}]+)*/gu;
 

@@ -1,7 +1,7 @@
 import {action, computed, makeObservable, observable} from 'mobx';
 import {memoizeByIdentity} from '../../editor/memoize';
 import {replaceWithText} from '../../editor/replace_content';
-import {toPositionRange} from '../../editor/text_layout';
+import {toPositionRange} from '../../editor/text_offsets';
 import {findMatches, foldText} from '../../editor/text_search';
 
 const foldBlock = memoizeByIdentity(block =>

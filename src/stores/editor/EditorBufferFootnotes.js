@@ -25,7 +25,14 @@ export class EditorBufferFootnotes {
 
   /** The item whose marker touches the caret, or null. */
   get atCaret() {
-    const {start} = this.buffer.selection;
+    const {
+      editorState,
+      selection: {start},
+    } = this.buffer;
+    const {nodeBefore, nodeAfter} = editorState.selection.$from;
+    if (![nodeBefore?.type, nodeAfter?.type].includes(schema.nodes.footnote)) {
+      return null;
+    }
     return (
       this.items.find(item => item.start <= start && start <= item.end) ?? null
     );

@@ -3,7 +3,7 @@ import {findGrammarIssues} from '../../editor/grammar';
 import {isEnglishPreset} from '../../editor/punctuation_presets';
 import {replaceWithText} from '../../editor/replace_content';
 import {findTextEdit} from '../../editor/text_edits';
-import {findBlockIndex, toPositionRange} from '../../editor/text_layout';
+import {findBlockIndex, toPositionRange} from '../../editor/text_offsets';
 
 /** The local grammar checks of a buffer: `buffer.grammar`. */
 export class EditorBufferGrammar {

@@ -4,7 +4,7 @@ import {applyPunctuation, isTypedText} from '../../editor/punctuation';
 import {getPunctuationPreset} from '../../editor/punctuation_presets';
 import {replaceWithText} from '../../editor/replace_content';
 import {getEditSize} from '../../editor/text_edits';
-import {toPositionRange} from '../../editor/text_layout';
+import {toPositionRange} from '../../editor/text_offsets';
 import {countWords} from '../../editor/word_count';
 
 /** Turns the native input's change events into edits of an EditorBuffer. */
@@ -32,7 +32,7 @@ export class EditorBufferInput {
       caretOffset,
     });
     if (getEditSize(edit) > 0) {
-      this.applyEdit(this.widenToPaste(edit, text));
+      this.applyEdit(this.widenToPaste(edit, text), text);
     }
     this.staleText = buffer.text === text ? null : text;
     if (selection) {
@@ -59,7 +59,7 @@ export class EditorBufferInput {
       : edit;
   }
 
-  applyEdit(edit) {
+  applyEdit(edit, nativeText) {
     const {buffer} = this;
     const {layout, clipboard} = buffer;
     const range = toPositionRange(layout, edit);
@@ -79,10 +79,10 @@ export class EditorBufferInput {
     }
     replaceWithText(transaction, range, edit.text, marks);
     if (isTypedText(edit.text)) {
-      buffer.applyTransaction(transaction);
+      buffer.applyTransaction(transaction, nativeText);
       this.substitute(edit.text, layout.text.slice(edit.start, edit.end));
     } else if (getEditSize(edit) === 1) {
-      buffer.applyTransaction(transaction);
+      buffer.applyTransaction(transaction, nativeText);
     } else {
       buffer.applyUndoStep(transaction);
     }

@@ -1,5 +1,5 @@
 import {createParagraph} from '../../editor/runs';
-import {findBlockIndex} from '../../editor/text_layout';
+import {findBlockIndex} from '../../editor/text_offsets';
 
 function addStyle(ranges, style) {
   return ranges.map(({start, end}) => ({start, end, style}));
