@@ -1,0 +1,69 @@
+import {isNounRole} from '../../domain/world/roles';
+import {i18n} from '../../locales';
+import {joinDetails} from '../formatting';
+import {formatOrdinal} from '../manuscript/node_labels';
+
+/** Returns "parent of" for a noun, and a phrase such as "lives in" unchanged. */
+export function formatRole(role) {
+  return isNounRole(role) ? i18n.t('world.relationships.roleOf', {role}) : role;
+}
+
+/** Returns ["Book 2", "Act I"] or ["Book 2", "Chapter 4"] for an act, chapter or scene. */
+export function getAnchorOrdinals(anchor) {
+  const {kind, number} = anchor.kind === 'scene' ? anchor.chapter : anchor;
+  return [
+    formatOrdinal('book', anchor.book.number),
+    formatOrdinal(kind, number),
+  ];
+}
+
+/** Returns "Book 2 · Chapter 4", followed by the title of a scene. */
+export function formatAnchor(anchor) {
+  return joinDetails(
+    ...getAnchorOrdinals(anchor),
+    anchor.kind === 'scene' && anchor.title,
+  );
+}
+
+/** Returns "Age 38 · Ferryman · Home: Old Harbour" for `[{field, value}]`. */
+export function formatValues(world, fieldValues) {
+  return joinDetails(
+    ...fieldValues.map(({field, value}) => {
+      const text = world.formatValue(field, value);
+      if (text && field.kind === 'text') {
+        return text;
+      }
+      const key = text && field.kind === 'number' ? 'number' : 'labelled';
+      return i18n.t(`world.values.${key}`, {
+        label: field.label,
+        text: text || i18n.t('world.values.cleared'),
+      });
+    }),
+  );
+}
+
+/** Returns the first values that `entity` has as of `anchorId`, on one line. */
+export function formatStateSummary(world, entity, anchorId, maxCount = 2) {
+  return formatValues(
+    world,
+    world.timeline
+      .getState(entity, anchorId)
+      .filter(({field, value}) => world.formatValue(field, value))
+      .slice(0, maxCount),
+  );
+}
+
+/** Returns "In book 2", "In books 1, 2 and 3" or "In 7 books" for `appearances`; '' for none. */
+export function formatBookList(appearances) {
+  const numbers = [...new Set(appearances.map(({scene}) => scene.book.number))];
+  const count = numbers.length;
+  if (count === 0) {
+    return '';
+  }
+  const key = count > 4 ? 'inManyBooks' : 'inBooks';
+  return i18n.t(`world.appearances.${key}`, {
+    count,
+    others: numbers.slice(0, -1).join(', '),
+    last: numbers[count - 1],
+  });
+}

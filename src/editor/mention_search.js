@@ -1,0 +1,129 @@
+import {findMatches, foldText} from './text_search';
+
+// Thai, Lao, Myanmar, Khmer, kana, Han and Hangul put no space after a name.
+const UNSPACED_CHARACTERS =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
+const WORD = /[\p{L}\p{M}\p{Nd}]+/gu;
+const WORD_END = /[\p{L}\p{M}\p{Nd}]$/u;
+const WORD_START = /^[\p{L}\p{M}\p{Nd}]/u;
+// The rest of a contraction: "Don't" does not mention Don.
+const NEGATION_SUFFIX = /^'t\b/;
+// The index key of names that have no spaced word.
+const NO_WORD = '';
+// A character beyond the basic plane takes two code units.
+const CONTEXT_LENGTH = 2;
+
+function maskUnspacedCharacters(text) {
+  return text.replace(UNSPACED_CHARACTERS, ' ');
+}
+
+function isWordBoundary(maskedText, offset) {
+  const start = Math.max(0, offset - CONTEXT_LENGTH);
+  return !(
+    WORD_END.test(maskedText.slice(start, offset)) &&
+    WORD_START.test(maskedText.slice(offset, offset + CONTEXT_LENGTH))
+  );
+}
+
+function isLowerCase(text) {
+  return text === text.toLowerCase();
+}
+
+function createPattern(name, entityId) {
+  const foldedName = foldText(name);
+  const words = maskUnspacedCharacters(foldedName).match(WORD) ?? [];
+  const [longestWord = NO_WORD] = [...words].sort(
+    (left, right) => right.length - left.length,
+  );
+  return {
+    entityId,
+    foldedName,
+    longestWord,
+    needsCapital: words.length === 1 && !isLowerCase(name),
+  };
+}
+
+/** Indexes the names of `entries`, each `{id, names}`, for `findMentions`. */
+export function createNameIndex(entries) {
+  const patternsByWord = new Map();
+  let maxNameLength = 0;
+  for (const {id, names} of entries) {
+    const spellings = names.flatMap(name => [
+      name.normalize('NFC'),
+      name.normalize('NFD'),
+    ]);
+    for (const spelling of new Set(spellings)) {
+      const pattern = createPattern(spelling, id);
+      const patterns = patternsByWord.get(pattern.longestWord) ?? [];
+      patternsByWord.set(pattern.longestWord, [...patterns, pattern]);
+      maxNameLength = Math.max(maxNameLength, spelling.length);
+    }
+  }
+  return {patternsByWord, maxNameLength};
+}
+
+function keepLongestMatches(matches) {
+  const mentions = [];
+  matches.sort(
+    (left, right) => left.start - right.start || right.end - left.end,
+  );
+  for (const {start, end, entityId} of matches) {
+    const previous = mentions[mentions.length - 1];
+    if (!previous || start >= previous.end) {
+      mentions.push({start, end, entityIds: [entityId]});
+    } else if (start === previous.start && end === previous.end) {
+      previous.entityIds = [...new Set([...previous.entityIds, entityId])];
+    }
+  }
+  return mentions;
+}
+
+/**
+ * Returns `[{start, end, entityIds}]` for the whole-word names in `text`, in
+ * order. A longer name hides the names inside it. Case is ignored, except that
+ * a capitalized one-word name needs a capital: "will" does not mention Will.
+ */
+export function findMentions(text, {patternsByWord}) {
+  const foldedText = foldText(text);
+  const maskedText = maskUnspacedCharacters(foldedText);
+  const isMention = (pattern, {start, end}) =>
+    isWordBoundary(maskedText, start) &&
+    isWordBoundary(maskedText, end) &&
+    !NEGATION_SUFFIX.test(maskedText.slice(end, end + 3)) &&
+    !(pattern.needsCapital && isLowerCase(text.slice(start, end)));
+  const matches = [];
+  for (const word of new Set(maskedText.match(WORD)).add(NO_WORD)) {
+    patternsByWord.get(word)?.forEach(pattern => {
+      for (const range of findMatches(foldedText, pattern.foldedName)) {
+        if (isMention(pattern, range)) {
+          matches.push({...range, entityId: pattern.entityId});
+        }
+      }
+    });
+  }
+  return keepLongestMatches(matches);
+}
+
+/** Returns the ids of the entities whose name touches `offset`, reading only the text near it. */
+export function findEntityIdsAt(text, offset, nameIndex) {
+  const radius = nameIndex.maxNameLength + CONTEXT_LENGTH;
+  const start = Math.max(0, offset - radius);
+  const mention = findMentions(
+    text.slice(start, offset + radius),
+    nameIndex,
+  ).find(range => range.start <= offset - start && offset - start <= range.end);
+  return mention?.entityIds ?? [];
+}
+
+/** Returns a Map from entity id to `{count, start, end}`, the range being its first mention. */
+export function summarizeMentions(text, nameIndex) {
+  const summaries = new Map();
+  for (const {start, end, entityIds} of findMentions(text, nameIndex)) {
+    for (const entityId of entityIds) {
+      const summary = summaries.get(entityId) ?? {count: 0, start, end};
+      summary.count += 1;
+      summaries.set(entityId, summary);
+    }
+  }
+  return summaries;
+}
