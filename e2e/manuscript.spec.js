@@ -171,16 +171,37 @@ test.describe('the tree', () => {
   });
 });
 
-test('a drag scrolls at the bottom edge', async ({page, app}) => {
+test.describe('a long chapter', () => {
   const sceneTitles = Array.from({length: 60}, (_, index) => `S${index}`);
-  await openSagaManuscript(
-    {page, app},
-    {books: {Ebb: {Morning: {Harbour: sceneTitles}}}},
+  test.beforeEach(({page, app}) =>
+    openSagaManuscript(
+      {page, app},
+      {books: {Ebb: {Morning: {Harbour: sceneTitles}}}},
+    ),
   );
-  await startDrag(page, 'S0', page.viewportSize().height - 60);
-  await expect(getButton(page, 'Add act to Ebb')).toBeInViewport();
-  await page.mouse.up();
-  await expect
-    .poll(async () => (await listRowTitles(page)).slice(-2))
-    .toEqual(['S59', 'S0']);
+
+  test('scrolls while a drag rests at the bottom edge', async ({page}) => {
+    await startDrag(page, 'S0', page.viewportSize().height - 60);
+    await expect(getButton(page, 'Add act to Ebb')).toBeInViewport();
+    await page.mouse.up();
+    await expect
+      .poll(async () => (await listRowTitles(page)).slice(-2))
+      .toEqual(['S59', 'S0']);
+  });
+
+  test('scrolls to a chapter added after it', async ({page}) => {
+    await createChapter(page, 'Gate');
+    await expect(getButton(page, 'Add scene to Gate')).toBeInViewport();
+  });
+});
+
+test('"Move to…" searches a long list of chapters', async ({page, app}) => {
+  const chapters = Object.fromEntries(
+    Array.from({length: 80}, (_, index) => [`C${index}`, [`S${index}`]]),
+  );
+  await openSagaManuscript({page, app}, {books: {Ebb: {Morning: chapters}}});
+  await runMenuAction(page, 'S0', 'Move to…');
+  await getSheet(page).getByRole('searchbox').fill('c77');
+  await getSheet(page).getByRole('radio').click();
+  await expect(page.getByRole('status')).toHaveText('Moved to 78. C77');
 });

@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {observer} from 'mobx-react';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -31,12 +31,34 @@ function HandleHint() {
   );
 }
 
+// A new or restored act or chapter may be far below the viewport.
+function useScrollToNewNode(book, rows) {
+  const listRef = useRef(null);
+  const knownIdsRef = useRef(null);
+  useEffect(() => {
+    const knownIds = knownIdsRef.current;
+    const ids = [...book.acts, ...book.chapters].map(node => node.id);
+    const newId = knownIds && ids.find(id => !knownIds.has(id));
+    const index = rows.findIndex(row => row.key === newId);
+    knownIdsRef.current = new Set(ids);
+    if (
+      index >= 0 &&
+      index >= listRef.current.computeVisibleIndices().endIndex
+    ) {
+      listRef.current.scrollToIndex({index, viewPosition: 0.5, animated: true});
+    }
+  }, [book, rows]);
+  return listRef;
+}
+
 /** The act → chapter → scene tree of `book`, below `header`. */
 export const Outline = observer(function Outline({book, header}) {
   const runAction = useRunAction();
   const {manuscript} = useStore().project;
   const [collapsedIds, setCollapsedIds] = useState(() => new Set());
   const rows = buildOutlineRows(book, collapsedIds);
+
+  const listRef = useScrollToNewNode(book, rows);
 
   const toggleNode = useCallback(id => {
     setCollapsedIds(previousIds => {
@@ -69,6 +91,7 @@ export const Outline = observer(function Outline({book, header}) {
 
   return (
     <ReorderableList
+      ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}

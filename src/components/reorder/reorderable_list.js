@@ -3,6 +3,7 @@ import {
   createContext,
   useCallback,
   useEffect,
+  useImperativeHandle,
   useMemo,
   useRef,
   useState,
@@ -63,6 +64,7 @@ function DragOverlay({label, pointerY, gapY}) {
  * would move `item`, ascending by `gapIndex` (the row that the gap precedes).
  */
 export function ReorderableList({
+  ref,
   data,
   renderItem,
   getDropTargets,
@@ -80,6 +82,7 @@ export function ReorderableList({
   useEffect(() => {
     propsRef.current = {data, getDropTargets, onDrop};
   });
+  useImperativeHandle(ref, () => listRef.current);
   useEffect(() => () => sessionRef.current?.stop(), []);
 
   const controller = useMemo(() => {
