@@ -1,0 +1,101 @@
+import {expect} from './base';
+import {getButton, getRow, pressSheetButton} from './manuscript';
+import {openSagaManuscript, SAGA_DIRECTORY} from './saga';
+
+/** The file of the scene that `openDock` opens. */
+export const DOCK_PATH = `${SAGA_DIRECTORY}/books/ebb/harbour/dock.md`;
+
+/** Returns the text of Dock's file with the Markdown `body`. */
+export function buildDockFile(body) {
+  return `---\nid: dock\ntitle: Dock\n---\n${body}`;
+}
+
+/** Locates the page of the scene called `title`, or every visible page. */
+export function getPage(page, title) {
+  const name = title ? `Text of ${title}` : /^(Text of|Notes on) /;
+  return page.getByRole('textbox', {name, exact: true});
+}
+
+/** Starts the app with Saga, and opens its scene Dock, which holds `body`. */
+export async function openDock({page, app}, body, files) {
+  await openSagaManuscript(
+    {page, app},
+    {files: {[DOCK_PATH]: buildDockFile(body), ...files}},
+  );
+  await getRow(page, 'Dock').click();
+  await getPage(page).waitFor();
+}
+
+/** Waits until the page locator `input` shows exactly these paragraphs. */
+export async function expectParagraphs(input, expectedParagraphs) {
+  await expect
+    .poll(() =>
+      input.evaluate(root => [...root.children].map(node => node.textContent)),
+    )
+    .toEqual(expectedParagraphs);
+}
+
+/** Puts the caret at the end of the page locator `input`, and types `text`. */
+export async function typeAtEnd(input, text) {
+  await input.press('Control+End');
+  await input.pressSequentially(text);
+}
+
+/** Selects the first `text` in the page locator `input`, as a finger would. */
+export async function selectText(input, text) {
+  await input.focus();
+  await input.evaluate((root, expectedText) => {
+    const start = root.textContent.indexOf(expectedText);
+    if (start === -1) {
+      throw new Error(`Not in the page: text=${expectedText}`);
+    }
+    function findBoundary(offset, isStart) {
+      const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+      let remainingLength = offset;
+      while (walker.nextNode().length < remainingLength + Number(isStart)) {
+        remainingLength -= walker.currentNode.length;
+      }
+      return [walker.currentNode, remainingLength];
+    }
+    return new Promise(resolve => {
+      getSelection().setBaseAndExtent(
+        ...findBoundary(start, true),
+        ...findBoundary(start + expectedText.length, false),
+      );
+      requestAnimationFrame(() => setTimeout(resolve));
+    });
+  }, text);
+}
+
+/** Puts the caret right after the first `text` in the page locator `input`. */
+export async function placeCaretAfter(input, text) {
+  await selectText(input, text);
+  await input.page().keyboard.press('ArrowRight');
+}
+
+/** Runs an action of the editor header's menu. */
+export async function runSceneMenuAction(page, label) {
+  await getButton(page, 'Scene menu').click();
+  await pressSheetButton(page, label);
+}
+
+/** Opens the scene called `title` in a second pane. */
+export async function splitWith(page, title) {
+  await getButton(page, 'Split view').click();
+  await page.getByRole('radio', {name: title, exact: true}).click();
+  await expect(getPage(page)).toHaveCount(2);
+}
+
+/** Waits until the header says that the text is saved. */
+export async function waitUntilSaved(page) {
+  await expect(
+    page.getByText(/· Saved$/).filter({visible: true}),
+  ).toBeVisible();
+}
+
+/** Waits until Dock's file has the Markdown `expectedBody`. */
+export async function expectDockBody(app, expectedBody) {
+  await expect
+    .poll(() => app.readFile(DOCK_PATH))
+    .toBe(buildDockFile(expectedBody));
+}

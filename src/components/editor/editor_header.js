@@ -1,0 +1,35 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+
+import {joinDetails} from '../formatting';
+import {Header} from '../layout/header';
+import {ActionButton} from './action_button';
+
+/**
+ * The bar above the page: `title`, then `location` and whether the text is
+ * saved. Undo and Redo come before `children`, the other buttons.
+ */
+export const EditorHeader = observer(function EditorHeader({
+  session,
+  actions,
+  title,
+  location,
+  children,
+}) {
+  const {t} = useTranslation();
+  const {document} = session;
+  const saveState = document?.isReadOnly ? 'readOnly' : document?.saveState;
+  return (
+    <Header
+      isFullWidth
+      title={title}
+      subtitle={joinDetails(
+        location,
+        saveState && t(`editor.saveStates.${saveState}`),
+      )}>
+      <ActionButton action={actions.undo} />
+      <ActionButton action={actions.redo} />
+      {children}
+    </Header>
+  );
+});

@@ -1,0 +1,65 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {SPACING} from '../../theme';
+import {Banner} from '../feedback/banner';
+import {useSheets} from '../sheets/sheet_context';
+import {useStore} from '../store_context';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
+import {useRunAction} from '../use_run_action';
+import {WarningSheet} from '../warnings/warning_sheet';
+
+/**
+ * The warning of an editable scene. An emptied file offers its newest snapshot;
+ * any other warning is not urgent, and yields its space to the keyboard.
+ */
+export const SceneWarningBanner = observer(function SceneWarningBanner({
+  scene,
+}) {
+  const {t} = useTranslation();
+  const {history} = useStore().project;
+  const sheets = useSheets();
+  const runAction = useRunAction();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const {warning} = scene;
+
+  if (warning?.code === 'emptied') {
+    return (
+      <Banner
+        icon={TriangleAlert}
+        title={t('editor.states.emptiedTitle')}
+        message={t('editor.states.emptiedMessage')}
+        action={{
+          label: t('common.restore'),
+          onPress: () =>
+            runAction(() => history.restoreNewestSnapshot(scene.id)),
+        }}
+        style={styles.banner}
+      />
+    );
+  }
+  if (!warning || isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={TriangleAlert}
+      message={t(`warnings.${warning.code}.cause`, warning.params)}
+      action={{
+        label: t('editor.states.details'),
+        onPress: () =>
+          sheets.open(WarningSheet, {
+            subject: scene.title,
+            warnings: [warning],
+          }),
+      }}
+      style={styles.banner}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: SPACING.screen, marginVertical: SPACING.xs},
+});

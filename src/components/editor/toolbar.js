@@ -1,0 +1,67 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import {createThemedStyles, SIZES, SPACING} from '../../theme';
+import {IconButton} from '../controls/icon_button';
+import {useServices} from '../store_context';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
+import {ActionButton} from './action_button';
+import {StyleMenu} from './style_menu';
+
+/**
+ * The bar that rides on the keyboard: the style menu and `actions`, which scroll
+ * on a narrow phone. In a wide window `status` shares the row.
+ */
+export function Toolbar({session, styleActions, actions, status}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {softKeyboard} = useServices();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        role="toolbar"
+        aria-label={t('editor.toolbar')}
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={status ? styles.packed : styles.spread}>
+        <StyleMenu session={session} actions={styleActions} />
+        {actions.map(action => (
+          <ActionButton key={action.id} action={action} />
+        ))}
+      </ScrollView>
+      {status && <View style={styles.status}>{status}</View>}
+      {isKeyboardVisible && (
+        <View style={styles.fixedButton}>
+          <IconButton
+            icon={KeyboardOff}
+            label={t('editor.actions.hideKeyboard')}
+            color="textSecondary"
+            onPress={() => softKeyboard.dismiss()}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: SIZES.border,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  spread: {flexGrow: 1, justifyContent: 'space-evenly'},
+  packed: {paddingHorizontal: SPACING.sm},
+  status: {
+    maxWidth: '40%',
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.lg,
+    flexDirection: 'row',
+  },
+  fixedButton: {borderLeftWidth: SIZES.border, borderLeftColor: colors.border},
+}));

@@ -1,0 +1,176 @@
+import {action, computed, makeObservable, observableRef} from 'mobx';
+import {EditorPane} from './EditorPane';
+
+/**
+ * The state of one editor screen: its one or two panes, and its modes. The
+ * documents belong to the project, so they outlive a session.
+ */
+export class EditorSession {
+  panes = [];
+  activeIndex = 0;
+  isFocusMode = false;
+  isFindOpen = false;
+  /** Whether the caret is in the page, or returns there after a lookup. */
+  isWriting = false;
+  /** Rises whenever the active pane's input must take the keyboard focus. */
+  focusRequestCount = 0;
+
+  /**
+   * `source.openDocument(id)` returns a TextDocument or a promise of one, and
+   * `source.hasDocument(id)` whether it still exists. `request` is that of `show`.
+   */
+  constructor(source, request) {
+    this.source = source;
+    makeObservable(this, {
+      panes: observableRef,
+      activeIndex: observableRef,
+      isFocusMode: observableRef,
+      isFindOpen: observableRef,
+      isWriting: observableRef,
+      focusRequestCount: observableRef,
+      buffer: computed,
+      canEdit: computed,
+      show: action,
+      replacePane: action,
+      split: action,
+      closePane: action,
+      startWriting: action,
+      stopWriting: action,
+      requestFocus: action,
+      setFocusMode: action,
+      setFindOpen: action,
+    });
+    this.panes = [this.createPane(request.documentId)];
+    this.show(request);
+  }
+
+  get activePane() {
+    return this.panes[this.activeIndex];
+  }
+
+  get isSplit() {
+    return this.panes.length > 1;
+  }
+
+  /** The active pane's document, or null while it is not on screen. */
+  get document() {
+    const {documentId, document} = this.activePane;
+    return this.source.hasDocument(documentId) ? document : null;
+  }
+
+  /** The buffer that the toolbar and status bar act on, or null. */
+  get buffer() {
+    return this.document?.buffer ?? null;
+  }
+
+  get canEdit() {
+    return this.document !== null && !this.document.isReadOnly;
+  }
+
+  /**
+   * Shows a document in the active pane. With `shouldFocus` the caret goes to
+   * `selection`; without, `selection` is highlighted and no keyboard appears.
+   */
+  show({documentId, selection, shouldFocus = false}) {
+    this.replacePane(this.activePane, documentId);
+    const pane = this.activePane;
+    if (selection) {
+      const applySelection = buffer =>
+        shouldFocus ? buffer.select(selection) : buffer.revealRange(selection);
+      pane.runWhenLoaded(applySelection);
+    }
+    if (shouldFocus) {
+      this.requestFocus();
+    }
+  }
+
+  /** Saves the document of `pane`, and shows `documentId` in its position. */
+  replacePane(pane, documentId) {
+    if (pane.documentId === documentId) {
+      return;
+    }
+    pane.document?.leave();
+    const newPane = this.createPane(documentId);
+    this.panes = this.panes.map(other => (other === pane ? newPane : other));
+    this.isFindOpen = false;
+  }
+
+  /** Adds a second pane. The first stays active. */
+  split(documentId) {
+    this.panes = [this.activePane, this.createPane(documentId)];
+    this.activeIndex = 0;
+  }
+
+  /** Closes one of two panes. */
+  closePane(pane) {
+    pane.document?.leave();
+    this.panes = this.panes.filter(other => other !== pane);
+    this.activeIndex = 0;
+    this.isFindOpen = false;
+    if (this.isWriting) {
+      this.requestFocus();
+    }
+  }
+
+  /** Call when the input of `pane` takes the keyboard focus. */
+  startWriting(pane) {
+    if (pane !== this.activePane) {
+      this.activeIndex = this.panes.indexOf(pane);
+      this.isFindOpen = false;
+    }
+    this.isWriting = true;
+  }
+
+  stopWriting() {
+    this.isWriting = false;
+  }
+
+  requestFocus() {
+    this.isWriting = true;
+    this.focusRequestCount++;
+  }
+
+  setFocusMode(isFocusMode) {
+    this.isFocusMode = isFocusMode;
+    this.isFindOpen = false;
+  }
+
+  setFindOpen(isFindOpen) {
+    this.isFindOpen = isFindOpen;
+  }
+
+  /** Saves every pane at once. Call it when the screen is left or covered. */
+  leave() {
+    this.setFindOpen(false);
+    this.panes.forEach(pane => pane.document?.leave());
+  }
+
+  createPane(documentId) {
+    return new EditorPane(documentId, this.source.openDocument);
+  }
+}
+
+/** Returns a session over the scenes of `project`, from the Editor's route params. */
+export function createSceneSession(project, {sceneId, selection, shouldFocus}) {
+  return new EditorSession(
+    {
+      openDocument: id => project.documents.openScene(id),
+      hasDocument: id => Boolean(project.manuscript.getScene(id)),
+    },
+    {documentId: sceneId, selection, shouldFocus},
+  );
+}
+
+/** Returns a session over the notes of an entity. Empty notes open with the caret. */
+export function createNotesSession(project, entityId) {
+  return new EditorSession(
+    {
+      openDocument: id => project.documents.openNotes(id),
+      hasDocument: id => Boolean(project.entities.get(id)),
+    },
+    {
+      documentId: entityId,
+      shouldFocus: project.entities.get(entityId)?.notes === '',
+    },
+  );
+}
