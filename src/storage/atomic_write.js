@@ -50,6 +50,9 @@ export async function writeAtomically(projectFs, rootPath, path, text) {
  * text elsewhere. Truncated temp files are dropped.
  */
 export async function recoverPendingWrites(directory, keepText) {
+  if (!(await directory.exists(PENDING_DIRECTORY))) {
+    return;
+  }
   const tempFiles = await directory.listFiles(PENDING_DIRECTORY);
   tempFiles.sort((left, right) => right.modifiedTime - left.modifiedTime);
   for (const {path} of tempFiles) {

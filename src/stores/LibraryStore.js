@@ -3,6 +3,8 @@ import {AppError} from '../domain/app_error';
 import {getDefaultSwatch} from '../domain/colors';
 import {parseName} from '../domain/names';
 import {getExpiryTime} from '../domain/retention';
+import {ProjectDirectory} from '../storage/project_directory';
+import {PROJECT_FILE} from '../storage/project_layout';
 import {
   createProjectData,
   createProjectDirectory,
@@ -13,6 +15,7 @@ import {
   listProjectPaths,
   moveToDeletedProjects,
 } from '../storage/project_library';
+import {recoverProject} from '../storage/project_recovery';
 
 /** The projects on this device. */
 export class LibraryStore {
@@ -118,6 +121,7 @@ export class LibraryStore {
 
   async load() {
     const rootPaths = await listProjectPaths(this.projectFs);
+    await Promise.all(rootPaths.map(path => this.recoverProjectFile(path)));
     const descriptions = this.assignIds(
       await Promise.all(
         rootPaths.map(path => describeProject(this.projectFs, path)),
@@ -131,14 +135,30 @@ export class LibraryStore {
     });
   }
 
+  /** A crash can leave project.json, and so the project's id, in a temp file. */
+  async recoverProjectFile(rootPath) {
+    const directory = new ProjectDirectory(this.projectFs, rootPath);
+    if (
+      !this.findLoadedProject(rootPath) &&
+      !(await directory.exists(PROJECT_FILE))
+    ) {
+      await recoverProject(directory).catch(() => {});
+    }
+  }
+
+  findLoadedProject(rootPath) {
+    return this.root.loadedProjects.find(
+      project => project.directory.rootPath === rootPath,
+    );
+  }
+
   /**
    * Makes ids unique. A loaded project keeps its id and follows a rename of its
    * directory; a copy of a directory gets an id of its own.
    */
   assignIds(descriptions) {
     const {loadedProjects} = this.root;
-    const findOwner = ({rootPath}) =>
-      loadedProjects.find(project => project.directory.rootPath === rootPath);
+    const findOwner = ({rootPath}) => this.findLoadedProject(rootPath);
     const takenIds = new Set(descriptions.map(item => findOwner(item)?.id));
     const results = descriptions.map(description => {
       const owner = findOwner(description);

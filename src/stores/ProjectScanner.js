@@ -23,6 +23,7 @@ export class ProjectScanner {
     return queue.run(async () => {
       const indexedEntries = await readSceneIndex(directory);
       await this.loadStructure(indexedEntries);
+      this.project.indexedEntries = [...indexedEntries.values()];
       return (
         manuscript.scenes.length > 0 &&
         manuscript.scenes.every(scene => indexedEntries.has(scene.id))

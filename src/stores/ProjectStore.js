@@ -215,8 +215,7 @@ export class ProjectStore {
 
   /** Finishes interrupted writes. Call it inside the write queue. */
   async recoverWrites() {
-    const label = i18n.t('storage.labels.recovered');
-    for (const path of await recoverProject(this.directory, label)) {
+    for (const path of await recoverProject(this.directory)) {
       const scene = this.manuscript.scenes.find(
         ({filePath}) => filePath === path,
       );
