@@ -3,10 +3,13 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry, Platform} from 'react-native';
 import RNFS from 'react-native-fs';
 import {createProjectFs} from '../../../src/api/project_fs';
+import * as rootStoreModule from '../../../src/stores/RootStore';
+import {stopApp} from '../../support/app';
 
 // File calls are real, and the machine may be busy.
 const WAIT_OPTIONS = {timeout: 15_000};
 
+const createRootStore = jest.spyOn(rootStoreModule, 'createRootStore');
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
 const [, getRootComponent] = registerComponent.mock.lastCall;
@@ -18,6 +21,16 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   await deviceFs.remove('Projects');
   jest.spyOn(console, 'error').mockReset();
+});
+
+// A store outlives its component, and would save into the next test's files.
+afterEach(async () => {
+  for (const {value: store} of createRootStore.mock.results) {
+    await store.project?.waitUntilIdle();
+    await store.flush();
+    stopApp(store);
+  }
+  createRootStore.mockClear();
 });
 
 // Stores finish file calls at any time, so updates outside act() are expected.
