@@ -1,8 +1,10 @@
 import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
 
 function getParagraphText(element) {
-  const text = element.textContent;
-  return element.nextSibling ? text.replace(/\n$/, '') : text;
+  return [...element.childNodes]
+    .filter(node => !node.hidden)
+    .map(node => node.textContent)
+    .join('');
 }
 
 /** Returns the plain text that the paragraph elements of `root` show. */
@@ -50,7 +52,7 @@ function toDomPoint(root, offset) {
   }
   remaining = Math.min(remaining, getParagraphText(element).length);
   const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode()) {
+  while (walker.nextNode() && !walker.currentNode.parentElement.hidden) {
     if (remaining <= walker.currentNode.length) {
       return [walker.currentNode, remaining];
     }

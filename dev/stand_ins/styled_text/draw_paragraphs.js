@@ -1,3 +1,5 @@
+import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
+
 /** Converts the text styles that a nested Text supports on the phone to CSS. */
 export function toCss(style) {
   return {
@@ -22,13 +24,16 @@ function fillElement(element, {paragraph, isLast, getRunStyle, gap}) {
   });
   element.removeAttribute('style');
   Object.assign(element.style, toCss(getRunStyle(paragraph.style, [])));
-  element.style.marginBottom = isLast ? '0' : `${gap}px`;
+  element.style.margin = `0 0 ${isLast ? 0 : gap}px`;
   element.replaceChildren(...spans);
-  // A final line ending draws nothing, but gives an empty line its height.
-  if (!isLast) {
-    element.append('\n');
-  } else if (/(?:^|\n)$/.test(paragraph.text)) {
+  if (/(?:^|\n)$/.test(paragraph.text)) {
     element.append(document.createElement('br'));
+  }
+  // Makes the input's textContent equal its plain text.
+  if (!isLast) {
+    const separator = document.createElement('span');
+    Object.assign(separator, {hidden: true, textContent: BLOCK_SEPARATOR});
+    element.append(separator);
   }
 }
 
@@ -41,7 +46,7 @@ export function drawParagraphs(root, drawn, {paragraphs, getRunStyle, gap}) {
   paragraphs.forEach((paragraph, index) => {
     const isLast = index === paragraphs.length - 1;
     const previous = drawn.get(paragraph.key);
-    const element = previous?.element ?? document.createElement('div');
+    const element = previous?.element ?? document.createElement('p');
     const entry = {element, paragraph, isLast, getRunStyle, gap};
     if (
       !previous ||

@@ -1,0 +1,97 @@
+import {expect, test} from './support/base';
+import {buildDockFiles, DOCK_PATH} from './support/history';
+import {openScene} from './support/manuscript';
+import {openSaga} from './support/saga';
+
+test.use({permissions: ['clipboard-read', 'clipboard-write']});
+
+async function openDockAtEnd({page, app}, body) {
+  await openSaga({page, app}, {files: buildDockFiles(body)});
+  await openScene(page, 'Dock');
+  await page.getByRole('textbox').click();
+  await page.keyboard.press('ControlOrMeta+End');
+}
+
+async function pressKeys(page, keys) {
+  for (const key of keys) {
+    await page.keyboard.press(key);
+  }
+}
+
+async function expectBody(app, expected) {
+  await app.runInBackground();
+  await expect(async () => {
+    const [, , body] = (await app.readFile(DOCK_PATH)).split('---\n');
+    expect(body).toBe(`${expected}\n`);
+  }).toPass({timeout: 10_000});
+}
+
+test('Enter splits a paragraph and Backspace joins it again', async ({
+  page,
+  app,
+}) => {
+  await openDockAtEnd({page, app}, 'Dusk.');
+  await page.keyboard.type('\n"Dawn--"\nNoon');
+  await pressKeys(page, ['Home', 'Backspace', 'Space']);
+  await expectBody(app, 'Dusk.\n\n“Dawn—” Noon');
+});
+
+test('Backspace removes a whole emoji', async ({page, app}) => {
+  await openDockAtEnd({page, app}, 'Dusk');
+  await page.keyboard.insertText('👩‍🌾');
+  await pressKeys(page, ['Backspace', '.']);
+  await expectBody(app, 'Dusk.');
+});
+
+test('a paragraph moved through the clipboard keeps its italics', async ({
+  page,
+  app,
+}) => {
+  await openDockAtEnd({page, app}, 'Dusk.\n\nThe *sea* rose.');
+  await pressKeys(page, [
+    'Shift+Home',
+    'ControlOrMeta+x',
+    'ControlOrMeta+Home',
+    'ControlOrMeta+v',
+    'Enter',
+  ]);
+  await expectBody(app, 'The *sea* rose.\n\nDusk.');
+});
+
+test('a word that is still being composed is saved', async ({page, app}) => {
+  await openDockAtEnd({page, app}, 'Dusk.');
+  await page.keyboard.press('Enter');
+  const session = await page.context().newCDPSession(page);
+  for (const text of ['Da', 'Dawn']) {
+    await session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+  await expectBody(app, 'Dusk.\n\nDawn');
+  await page.keyboard.insertText('Dawning');
+  await page.keyboard.type('.');
+  await expectBody(app, 'Dusk.\n\nDawning.');
+});
+
+test('the caret stays in view while typing', async ({page, app}) => {
+  await openDockAtEnd({page, app}, 'Dusk.');
+  await page.keyboard.type(`${'\na'.repeat(30)}\nDawn.`);
+  await expect(page.getByRole('textbox').getByText('Dawn.')).toBeInViewport();
+});
+
+test('a keystroke redraws one paragraph', async ({page, app}) => {
+  await openDockAtEnd({page, app}, 'One.\n\nTwo.\n\nEnd.');
+  const changedElements = await page
+    .getByRole('textbox')
+    .evaluateHandle(root => {
+      const elements = new Set();
+      new MutationObserver(records =>
+        records.forEach(record => elements.add(record.target)),
+      ).observe(root, {childList: true, subtree: true});
+      return elements;
+    });
+  await page.keyboard.type('x');
+  expect(await changedElements.evaluate(elements => elements.size)).toBe(1);
+});
