@@ -40,7 +40,10 @@ export async function writeAtomically(projectFs, rootPath, path, text) {
     throw error;
   }
   await replaceFile(projectFs, tempPath, joinPath(rootPath, path));
-  await projectFs.remove(pendingPath);
+  // The empty directory stays for the next save; recovery removes it.
+  if ((await projectFs.list(pendingPath)).length > 0) {
+    await projectFs.remove(pendingPath);
+  }
   return hash;
 }
 

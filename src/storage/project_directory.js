@@ -27,7 +27,7 @@ export class ProjectDirectory {
     try {
       return (
         (await this.exists(PROJECT_FILE)) ||
-        (await this.exists(getPendingPath('', PROJECT_FILE))) ||
+        (await this.list(getPendingPath('', PROJECT_FILE))).length > 0 ||
         (await this.list('')).some(entry => !isHiddenName(entry.name))
       );
     } catch {
