@@ -42,6 +42,14 @@ test.describe('in a wide window', () => {
     await expect.poll(getSize).toEqual([844, 390]);
   });
 
+  test('the app fills a window that is narrowed', async ({page}) => {
+    const frame = await openWorkbench(page);
+    await page.setViewportSize({width: 360, height: 640});
+    await expect
+      .poll(() => frame.owner().boundingBox())
+      .toEqual({x: 0, y: 0, width: 360, height: 640});
+  });
+
   test('the sample series loads, and a reset removes it', async ({page}) => {
     const frame = await openWorkbench(page);
     await pressButton(page, 'Load sample series');

@@ -238,3 +238,18 @@ body:has(.workbench) {
     }
   }
 }
+
+/* A window that is narrowed after loading is filled by the running app. */
+@media (max-width: 1099px) {
+  .workbench aside {
+    display: none;
+  }
+
+  .workbench iframe {
+    width: 100%;
+    height: 100%;
+    border: 0;
+    border-radius: 0;
+    scale: 1 !important;
+  }
+}
