@@ -13,7 +13,12 @@ import {
   submitPrompt,
 } from './support/manuscript';
 import {dragAbove, expectRowOrder} from './support/reorder';
-import {buildProjectFiles, openSaga, SAGA_DIRECTORY} from './support/saga';
+import {
+  buildCharacterFile,
+  buildProjectFiles,
+  openSaga,
+  SAGA_DIRECTORY,
+} from './support/saga';
 
 test.describe('Projects', () => {
   test('a fresh install invites the first project', async ({page, app}) => {
@@ -101,6 +106,11 @@ test.describe('Project Home', () => {
     await expect(getRow(page, 'Ebb')).toHaveAccessibleName(
       'Ebb, 3 chapters · 16 words, Draft: 3',
     );
+  });
+
+  test('the world bible counts its entries by type', async ({page, app}) => {
+    await openSaga({page, app}, {files: buildCharacterFile('Ilse', 'Market')});
+    await expect(getButton(page, 'Characters: 1')).toBeVisible();
   });
 
   test('a new book opens its empty manuscript', async ({page, app}) => {

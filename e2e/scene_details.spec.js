@@ -43,6 +43,14 @@ test('the point of view is one of the characters', async ({page, app}) => {
   await expectSceneFileToContain(app, 'povEntityId: ilse');
 });
 
+test('a new character becomes the point of view', async ({page}) => {
+  await pressSheetButton(page, 'Point of view: None');
+  await pressSheetButton(page, 'New character');
+  await getField(page, 'Name').fill('Tam');
+  await pressSheetButton(page, 'Create');
+  await expect(getButton(page, 'Point of view: Tam')).toBeVisible();
+});
+
 test('Done keeps a tag that is still being typed', async ({page, app}) => {
   await getField(page, 'Tags').fill('heist');
   await pressSheetButton(page, 'Done');

@@ -24,6 +24,7 @@ import {formatProjectSize} from '../../components/formatting';
 import {BookRow} from '../../components/projects/book_row';
 import {QuickLinks} from '../../components/projects/quick_links';
 import {useProjectMenu} from '../../components/projects/use_project_menu';
+import {WorldBibleTiles} from '../../components/projects/world_bible_tiles';
 import {ProjectWarningBanner} from '../../components/warnings/warning_badges';
 import {SPACING} from '../../theme';
 
@@ -105,7 +106,12 @@ const ProjectOverview = observer(function ProjectOverview() {
             />
           </Card>
         }
-        ListFooterComponent={<QuickLinks />}
+        ListFooterComponent={
+          <>
+            <WorldBibleTiles />
+            <QuickLinks />
+          </>
+        }
       />
     </Screen>
   );
