@@ -4,6 +4,7 @@ import Superscript from 'lucide-react-native/icons/superscript';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 
+import {CodexNameChip, useCaretEntity} from '../codex/codex_name_chip';
 import {Chip} from '../controls/chip';
 import {useSheets} from '../sheets/sheet_context';
 import {CommentListSheet} from './comment_list_sheet';
@@ -66,6 +67,19 @@ function CommentChip({buffer, comments}) {
   );
 }
 
+const NameChipOrStatistics = observer(function NameChipOrStatistics({
+  document,
+}) {
+  const {buffer, sceneId, entityId} = document;
+  const entity = useCaretEntity(buffer);
+  // An entity's own notes need no link back to it.
+  return entity && entity.id !== entityId ? (
+    <CodexNameChip entity={entity} sceneId={sceneId} />
+  ) : (
+    <Statistics buffer={buffer} />
+  );
+});
+
 /**
  * The statistics, or a chip that previews what the caret is in. The native input
  * reports no taps on its text, so the chip is how a writer opens those things.
@@ -88,5 +102,5 @@ export const CaretStatus = observer(function CaretStatus({session}) {
   if (comments.atCaret.length > 0) {
     return <CommentChip buffer={buffer} comments={comments.atCaret} />;
   }
-  return <Statistics buffer={buffer} />;
+  return <NameChipOrStatistics document={session.document} />;
 });

@@ -31,7 +31,12 @@ export const EditorFrame = observer(function EditorFrame({
   const exitFocusMode = () => session.setFocusMode(false);
 
   useDismissHandler(exitFocusMode, isFocusMode && isScreenFocused);
-  useFocusEffect(useCallback(() => () => session.leave(), [session]));
+  useFocusEffect(
+    useCallback(() => {
+      session.resume();
+      return () => session.leave();
+    }, [session]),
+  );
 
   function renderHeader() {
     if (isFocusMode) {

@@ -1,7 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 
+import {useInThisSceneSheet} from '../codex/in_this_scene_sheet';
 import {IconButton} from '../controls/icon_button';
 import {useCreateFlows} from '../manuscript/use_create_flows';
 import {formatSceneLocation} from '../manuscript/node_labels';
@@ -16,6 +18,7 @@ export function SceneMenuButton({session, actions, scene}) {
   const {t} = useTranslation();
   const sheets = useSheets();
   const {createScene} = useCreateFlows();
+  const showInThisScene = useInThisSceneSheet();
 
   function formatItemCount(kind, items = []) {
     const count = items.length;
@@ -43,6 +46,11 @@ export function SceneMenuButton({session, actions, scene}) {
           actions.showFootnotes,
           formatItemCount('footnote', buffer?.footnotes.items),
         ),
+        {
+          label: t('world.inThisScene.title'),
+          icon: Users,
+          onPress: () => showInThisScene(scene.id),
+        },
         toMenuAction(actions.showSceneDetails),
         toMenuAction(actions.saveVersion),
         toMenuAction(actions.showHistory),

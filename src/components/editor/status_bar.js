@@ -1,17 +1,29 @@
+import {computed} from 'mobx';
 import {observer} from 'mobx-react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {countWords} from '../../editor/word_count';
 import {SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {formatCount, joinDetails} from '../formatting';
 
 const STRIP_HEIGHT = 32;
 
+function countSelectedWords({text, selection}) {
+  return countWords(text.slice(selection.start, selection.end));
+}
+
 /** The word count, reading time and readability of `buffer`. */
 export const Statistics = observer(function Statistics({buffer}) {
   const {t} = useTranslation();
   const {wordCount, readingMinutes, readability} = buffer.statistics;
+  const selectedCount = useMemo(
+    () => computed(() => countSelectedWords(buffer)),
+    [buffer],
+  ).get();
+  const words = formatCount('words', wordCount);
   return (
     <AppText
       variant="small"
@@ -19,7 +31,9 @@ export const Statistics = observer(function Statistics({buffer}) {
       numberOfLines={1}
       style={styles.text}>
       {joinDetails(
-        formatCount('words', wordCount),
+        selectedCount > 1
+          ? t('editor.status.selected', {selectedCount, words})
+          : words,
         t('editor.status.minutes', {count: readingMinutes}),
         t('editor.status.readability', {
           score: readability ?? t('editor.status.noScore'),

@@ -40,7 +40,12 @@ export function useCaretReturn(session, pane, inputRef) {
   );
 
   const restoreFocus = useCallback(
-    () => runIfUncovered(() => session.isWriting && inputRef.current?.focus()),
+    () =>
+      runIfUncovered(() => {
+        if (session.isWriting && !inputRef.current?.isFocused()) {
+          inputRef.current?.focus();
+        }
+      }),
     [inputRef, runIfUncovered, session],
   );
 

@@ -11,7 +11,7 @@ import {EditorHeader} from '../../components/editor/editor_header';
 import {SceneMenuButton} from '../../components/editor/scene_menu_button';
 import {ScenePanes} from '../../components/editor/scene_panes';
 import {useSceneActions} from '../../components/editor/use_scene_actions';
-import {createSceneSession} from '../../stores/editor/EditorSession';
+import {createSceneSession} from '../../stores/editor/editor_sessions';
 
 const TOOLBAR_ACTION_IDS = [
   'bold',

@@ -16,7 +16,7 @@ import {EditorFrame} from '../../components/editor/editor_frame';
 import {EditorHeader} from '../../components/editor/editor_header';
 import {Page} from '../../components/editor/page';
 import {createTextActions} from '../../components/editor/text_actions';
-import {createNotesSession} from '../../stores/editor/EditorSession';
+import {createNotesSession} from '../../stores/editor/editor_sessions';
 
 const TOOLBAR_ACTION_IDS = [
   'bold',

@@ -45,6 +45,12 @@ export class EditorPane {
     }
   }
 
+  /** Saves the document, and removes the highlight that it was opened with. */
+  leave() {
+    this.document?.buffer.clearRevealedRange();
+    this.document?.leave();
+  }
+
   setResult(document, error) {
     this.document = document;
     this.error = error;

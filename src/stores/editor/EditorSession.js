@@ -1,4 +1,10 @@
-import {action, computed, makeObservable, observableRef} from 'mobx';
+import {
+  action,
+  compareStructural,
+  computed,
+  makeObservable,
+  observableRef,
+} from 'mobx';
 import {EditorPane} from './EditorPane';
 
 /**
@@ -14,6 +20,8 @@ export class EditorSession {
   isWriting = false;
   /** Rises whenever the active pane's input must take the keyboard focus. */
   focusRequestCount = 0;
+  /** `{text, selection}` of the active buffer when the screen was left. */
+  caretAtLeave = null;
 
   /**
    * `source.openDocument(id)` returns a TextDocument or a promise of one, and
@@ -72,12 +80,12 @@ export class EditorSession {
    * `selection`; without, `selection` is highlighted and no keyboard appears.
    */
   show({documentId, selection, shouldFocus = false}) {
+    this.caretAtLeave = null;
     this.replacePane(this.activePane, documentId);
-    const pane = this.activePane;
     if (selection) {
       const applySelection = buffer =>
         shouldFocus ? buffer.select(selection) : buffer.revealRange(selection);
-      pane.runWhenLoaded(applySelection);
+      this.activePane.runWhenLoaded(applySelection);
     }
     if (shouldFocus) {
       this.requestFocus();
@@ -89,7 +97,7 @@ export class EditorSession {
     if (pane.documentId === documentId) {
       return;
     }
-    pane.document?.leave();
+    pane.leave();
     const newPane = this.createPane(documentId);
     this.panes = this.panes.map(other => (other === pane ? newPane : other));
     this.isFindOpen = false;
@@ -103,7 +111,7 @@ export class EditorSession {
 
   /** Closes one of two panes. */
   closePane(pane) {
-    pane.document?.leave();
+    pane.leave();
     this.panes = this.panes.filter(other => other !== pane);
     this.activeIndex = 0;
     this.isFindOpen = false;
@@ -141,36 +149,32 @@ export class EditorSession {
 
   /** Saves every pane at once. Call it when the screen is left or covered. */
   leave() {
+    const {buffer} = this;
+    this.caretAtLeave = buffer && {
+      text: buffer.text,
+      selection: buffer.selection,
+    };
     this.setFindOpen(false);
-    this.panes.forEach(pane => pane.document?.leave());
+    this.panes.forEach(pane => pane.leave());
+  }
+
+  /**
+   * Call when the screen is uncovered. A lookup may have opened the same buffer
+   * at another position, so the caret goes back unless the text changed.
+   */
+  resume() {
+    const {buffer, caretAtLeave} = this;
+    this.caretAtLeave = null;
+    if (
+      caretAtLeave &&
+      buffer?.text === caretAtLeave.text &&
+      !compareStructural(buffer.selection, caretAtLeave.selection)
+    ) {
+      buffer.select(caretAtLeave.selection);
+    }
   }
 
   createPane(documentId) {
     return new EditorPane(documentId, this.source.openDocument);
   }
-}
-
-/** Returns a session over the scenes of `project`, from the Editor's route params. */
-export function createSceneSession(project, {sceneId, selection, shouldFocus}) {
-  return new EditorSession(
-    {
-      openDocument: id => project.documents.openScene(id),
-      hasDocument: id => Boolean(project.manuscript.getScene(id)),
-    },
-    {documentId: sceneId, selection, shouldFocus},
-  );
-}
-
-/** Returns a session over the notes of an entity. Empty notes open with the caret. */
-export function createNotesSession(project, entityId) {
-  return new EditorSession(
-    {
-      openDocument: id => project.documents.openNotes(id),
-      hasDocument: id => Boolean(project.entities.get(id)),
-    },
-    {
-      documentId: entityId,
-      shouldFocus: project.entities.get(entityId)?.notes === '',
-    },
-  );
 }
