@@ -1,5 +1,7 @@
+import {FILE_ERROR, FileError} from '../../src/storage/file_error';
 import {
   createTestProject,
+  getNoticeMessages,
   getScenePath,
   readSceneText,
   readSnapshots,
@@ -93,6 +95,28 @@ describe('files as people save them', () => {
       );
     },
   );
+
+  test('a file that cannot be read does not block its own deletion', async () => {
+    const {store, project, projectFs, scene, path} = await adoptFile('Hi.');
+    const {read} = projectFs;
+    projectFs.read = readPath =>
+      readPath === path
+        ? Promise.reject(new FileError(FILE_ERROR.IO_ERROR, path))
+        : read(readPath);
+    project.trash.deleteNode(scene.id);
+    await store.flush();
+    expect(store.saveErrorCode).toBeNull();
+  });
+
+  test('text past the size limit is saved, and the writer is told', async () => {
+    const {store, project, scenes} = await createTestProject({
+      Dock: '海'.repeat(700000),
+    });
+    expect(await readSceneText(project, scenes[0].id)).toContain(
+      '海'.repeat(700000),
+    );
+    expect(getNoticeMessages(store).join()).toContain('over 2 MB');
+  });
 
   test('an id that looks like a path stays inside the project', async () => {
     const context = await adoptFile('---\nid: ../../Other\n---\nHi.');

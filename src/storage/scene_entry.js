@@ -1,4 +1,5 @@
 import {countMarkdownWords} from '../editor/plain_text';
+import {encodeUtf8} from '../utils/encoding';
 import {FILE_ERROR} from './file_error';
 import {splitFrontMatter} from './front_matter';
 import {hashText} from './hash';
@@ -17,10 +18,19 @@ export const SCENE_FIELD_KEYS = [
   'plotlineIds',
 ];
 
+const MAX_BYTES_PER_CODE_UNIT = 3;
 const READ_ONLY_WARNING_CODES = ['notUtf8', 'tooLarge', 'unreadableFile'];
 
 export function isReadOnlyEntry(entry) {
   return READ_ONLY_WARNING_CODES.includes(entry.warningCode);
+}
+
+/** Whether a file that holds `text` would be refused when it is next read. */
+export function isOverSizeLimit(text) {
+  const maxByteCount = text.length * MAX_BYTES_PER_CODE_UNIT;
+  return (
+    maxByteCount > MAX_SCENE_BYTES && encodeUtf8(text).length > MAX_SCENE_BYTES
+  );
 }
 
 /** Returns the front matter fields of `entry`. */
@@ -90,7 +100,7 @@ export function createBlankEntry(filePath) {
 
 /**
  * Reads the scene file at `filePath`. Returns the result of splitFrontMatter
- * with `text`, or `{warningCode}` if it is not text. Rejects with NOT_FOUND.
+ * with `text`, or `{warningCode}` if it has none. Rejects with NOT_FOUND.
  */
 export async function readSceneFile(directory, filePath) {
   try {
@@ -100,10 +110,11 @@ export async function readSceneFile(directory, filePath) {
       ? {warningCode: 'notUtf8'}
       : {text, ...splitFrontMatter(text)};
   } catch (error) {
-    if (error.code === FILE_ERROR.INVALID_ENCODING) {
-      return {warningCode: 'notUtf8'};
+    if (error.code === FILE_ERROR.NOT_FOUND) {
+      throw error;
     }
-    throw error;
+    const isEncodingError = error.code === FILE_ERROR.INVALID_ENCODING;
+    return {warningCode: isEncodingError ? 'notUtf8' : 'unreadableFile'};
   }
 }
 

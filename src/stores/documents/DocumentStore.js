@@ -1,4 +1,5 @@
 import {AppError} from '../../domain/app_error';
+import {FILE_ERROR} from '../../storage/file_error';
 import {NotesDocument} from './NotesDocument';
 import {SceneDocument} from './SceneDocument';
 
@@ -78,6 +79,9 @@ export class DocumentStore {
     const newBody = sceneFiles.unsavedBodies.get(sceneId);
     if (!file && newBody === undefined) {
       throw new AppError('sceneFileMissing', {title: scene.title});
+    }
+    if (file?.warningCode === 'unreadableFile') {
+      throw new AppError(FILE_ERROR.IO_ERROR);
     }
     if (!this.project.isLoaded) {
       await comments.loadRecord({id: sceneId});

@@ -11,6 +11,7 @@ import {
 import {
   createBlankEntry,
   getSceneFields,
+  isOverSizeLimit,
   readSceneFields,
   readSceneFile,
 } from '../../storage/scene_entry';
@@ -122,6 +123,9 @@ export class SceneFiles {
     const {filePath} = this.entries.get(id);
     const text = header + content.markdown;
     const hash = await this.project.directory.write(filePath, text);
+    if (isOverSizeLimit(text)) {
+      this.project.notify('sceneTooLarge', this.entries.get(id), 'error');
+    }
     this.unsavedBodies.delete(id);
     if (this.unsavedFields.get(id) === fields) {
       this.unsavedFields.delete(id);
@@ -144,10 +148,18 @@ export class SceneFiles {
     }
     await this.write(id, diskBody => {
       const markdown = diskBody ?? this.unsavedBodies.get(id);
-      return markdown === undefined
-        ? null
-        : {markdown, wordCount: countMarkdownWords(markdown)};
+      if (markdown === undefined) {
+        this.unsavedFields.delete(id);
+        this.reportUnsavedFields(id);
+        return null;
+      }
+      return {markdown, wordCount: countMarkdownWords(markdown)};
     });
+  }
+
+  reportUnsavedFields(id) {
+    const {title} = this.entries.get(id);
+    this.project.notify('detailsNotSaved', {title}, 'error');
   }
 
   createHeader(id, file, fields) {
@@ -160,7 +172,7 @@ export class SceneFiles {
       ...(file?.text || knownHeader ? fields : getSceneFields(entry)),
     });
     if (header === null && fields) {
-      this.project.notify('detailsNotSaved', {title: entry.title}, 'error');
+      this.reportUnsavedFields(id);
     }
     return header ?? base.header.replace(/[-.]$/, `$&${base.lineEnding}`);
   }
@@ -181,6 +193,10 @@ export class SceneFiles {
   /** Reads the scene's path, unless another scene's file has taken it. */
   async readOwnFile(id) {
     const entry = this.entries.get(id);
+    if (entry.warningCode === 'tooLarge') {
+      const isPresent = await this.project.directory.exists(entry.filePath);
+      return isPresent ? {warningCode: 'tooLarge'} : null;
+    }
     const file = await catchNotFound(
       readSceneFile(this.project.directory, entry.filePath),
       null,
