@@ -132,6 +132,12 @@ describe('writing', () => {
     ]);
   });
 
+  test('half of a surrogate pair is saved as a replacement character', () => {
+    const editor = openEditor('😀');
+    editor.type('a\ud83d');
+    expect(editor.getMarkdown()).toBe('😀a\ufffd');
+  });
+
   test('empty paragraphs and trailing spaces are not saved', () => {
     const editor = openEditor();
     editor.type('a \n\n\nb\n');

@@ -9,11 +9,24 @@ export const MARK_TAGS = {bold: 'strong', italic: 'em', underline: 'u'};
 const MARKUP_CHARACTERS = ['*', '_', '\\', '<', '['];
 const MARK_TAG = /<(\/?)(strong|em|u)>/y;
 const FOOTNOTE_MARKER = /\[\^([^\s[\]]+)\]/y;
+const PLAIN_TEXT = /[^*_\\<[]+/y;
 const NO_MARKS = [];
 
 function matchAtCursor(state, pattern) {
   pattern.lastIndex = state.pos;
   return pattern.exec(state.src);
+}
+
+// markdown-it's own text rule tests each character in JavaScript, which is slow
+// without a JIT.
+function parsePlainText(state) {
+  const match = matchAtCursor(state, PLAIN_TEXT);
+  if (!match) {
+    return false;
+  }
+  state.pending += match[0];
+  state.pos += match[0].length;
+  return true;
 }
 
 // markdown-it's own hard break rule strips the next line's indent.
@@ -50,6 +63,7 @@ function parseMarkTag(state) {
 const parser = new MarkdownIt('zero')
   .enable(['emphasis', 'escape'])
   .disable('normalize');
+parser.inline.ruler.at('text', parsePlainText);
 parser.inline.ruler.before('escape', 'line_break', parseLineBreak);
 parser.inline.ruler.push('footnote', parseFootnoteMarker);
 parser.inline.ruler.push('mark_tag', parseMarkTag);
