@@ -1,4 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -20,6 +26,11 @@ function renderWithStore(store, element) {
       </I18nextProvider>
     </StoreContext>,
   );
+}
+
+// FlashList finishes loading in the frame after it mounts.
+function waitForListLoad() {
+  return act(() => new Promise(requestAnimationFrame));
 }
 
 function pressButton(name) {
@@ -92,6 +103,9 @@ test("a choice field reports the value chosen in the system's picker", async () 
       nativeEvent: {newValue: '1', newIndex: 1},
     });
     await pressButton('Done');
+    await waitFor(() =>
+      expect(screen.UNSAFE_queryByType('RNCPicker')).toBeNull(),
+    );
   } else {
     fireEvent(screen.getByLabelText('Day'), 'select', {
       nativeEvent: {position: 1},
@@ -115,8 +129,10 @@ test('a screen reader moves a row with an accessibility action', async () => {
     />,
   );
 
+  await waitForListLoad();
+
   fireEvent(
-    await screen.findByRole('button', {name: 'More for Ebb'}),
+    screen.getByRole('button', {name: 'More for Ebb'}),
     'accessibilityAction',
     {nativeEvent: {actionName: 'moveDown'}},
   );

@@ -1,8 +1,12 @@
+import {getPage, typeAtEnd} from '../../e2e/support/editor';
 import {
   createProject,
   getButton,
   getSheet,
+  openProject,
+  openScene,
   openTab,
+  openTabRoot,
   pressSheetButton,
   runMenuAction,
 } from '../../e2e/support/manuscript';
@@ -22,7 +26,14 @@ export const states = [
   {
     name: 'list',
     sample: 'series',
-    reach: ({page}) => getFirstProject(page).waitFor(),
+    files: buildProjectFiles(),
+    async reach({page}) {
+      await openProject(page, 'The Salt Meridian');
+      await openScene(page, 'The harbour at dawn');
+      await typeAtEnd(getPage(page), ' Then the bell rang.');
+      await openTabRoot(page, 'Projects');
+      await page.getByRole('button', {name: 'Continue writing'}).waitFor();
+    },
   },
   {
     name: 'list_unavailable_project',
