@@ -17,7 +17,8 @@ function getModulo(dividend, divisor) {
   return ((dividend % divisor) + divisor) % divisor;
 }
 
-function sumDays(months) {
+/** Returns the number of days in `months`. */
+export function sumDays(months) {
   return months.reduce((total, {days}) => total + days, 0);
 }
 

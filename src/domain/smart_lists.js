@@ -1,3 +1,6 @@
+import {parseInteger} from './integers';
+import {getTagKey} from './tags';
+
 /** The filters of a smart list that matches every scene. */
 export const EMPTY_FILTERS = {
   status: [],
@@ -10,11 +13,26 @@ export const EMPTY_FILTERS = {
   hasComments: null,
 };
 
-/** The inclusive range of `minWords` and `maxWords`. */
-export const WORD_COUNT_RANGE = {min: 0, max: 9_999_999};
+const WORD_COUNT_RANGE = {min: 0, max: Number.MAX_SAFE_INTEGER};
 
-function getTagKey(tag) {
-  return tag.normalize('NFC').toLowerCase();
+/**
+ * Parses `{minWords, maxWords}` as typed, where blank text means no limit.
+ * Returns `{range, errorCodes}`; `range` is null if a field has an error code.
+ */
+export function parseWordRange(texts) {
+  const range = {};
+  const errorCodes = {};
+  for (const [key, text] of Object.entries(texts)) {
+    range[key] = parseInteger(text, WORD_COUNT_RANGE);
+    if (range[key] === null && text.trim() !== '') {
+      errorCodes[key] = 'wordCount';
+    }
+  }
+  if (range.maxWords !== null && range.maxWords < (range.minWords ?? 0)) {
+    errorCodes.maxWords = 'wordCountOrder';
+  }
+  const hasError = Object.keys(errorCodes).length > 0;
+  return {range: hasError ? null : range, errorCodes};
 }
 
 /** Returns whether two sets of filters hold the same values, in any order. */

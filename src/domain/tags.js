@@ -1,4 +1,5 @@
-function getTagKey(tag) {
+/** Returns a key that is equal for tags that differ only in letter case. */
+export function getTagKey(tag) {
   return tag.normalize('NFC').toLowerCase();
 }
 

@@ -8,6 +8,7 @@ import {Button} from '../controls/button';
 import {formatCount, joinDetails} from '../formatting';
 import {FormField} from '../forms/form_field';
 import {validateName} from '../forms/validation';
+import {ScenePlanRows} from '../plan/scene_plan_rows';
 import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {useRunAction} from '../use_run_action';
@@ -73,6 +74,7 @@ const SceneDetailsForm = observer(function SceneDetailsForm({scene, close}) {
         value={scene.povEntityId}
         onChange={povEntityId => updateScene({povEntityId})}
       />
+      <ScenePlanRows scene={scene} />
       <TagField
         tags={scene.tags}
         knownTags={knownTags}

@@ -3,7 +3,7 @@ import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useMemo} from 'react';
 
 import {i18n} from '../../locales';

@@ -22,6 +22,8 @@ const DEFAULT_CALENDAR = createDefaultCalendar(
 export class PlanStore {
   /** Whether the timeline and the calendar show all books, or the current one. */
   isSeriesShown = false;
+  /** Book id → the day that the calendar view last showed. Not observable. */
+  viewedDates = new Map();
 
   constructor(project) {
     this.project = project;
@@ -81,10 +83,13 @@ export class PlanStore {
     return Boolean(date) && !isDateInCalendar(this.calendar, date);
   }
 
-  /** Counts the scenes and events whose day `calendar` would lack. */
-  countDatesOutside(calendar) {
+  /** Counts the scenes and events whose day exists now, and not in `newCalendar`. */
+  countDatesLostBy(newCalendar) {
     return [...this.project.manuscript.scenes, ...this.events.values].filter(
-      ({storyDate}) => storyDate && !isDateInCalendar(calendar, storyDate),
+      ({storyDate}) =>
+        storyDate &&
+        isDateInCalendar(this.calendar, storyDate) &&
+        !isDateInCalendar(newCalendar, storyDate),
     ).length;
   }
 

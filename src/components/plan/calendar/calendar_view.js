@@ -1,0 +1,164 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SIZES, SPACING} from '../../../theme';
+import {Card} from '../../cells/card';
+import {useContentMargin} from '../../layout/use_content_margin';
+import {useStore} from '../../store_context';
+import {useRunAction} from '../../use_run_action';
+import {MonthBar} from '../month_bar';
+import {layOutMonthInWidth, MonthGrid} from '../month_grid';
+import {useItemActions} from '../use_item_actions';
+import {useScreenWidth} from '../use_screen_width';
+import {AgendaListRow, buildAgendaSection} from './agenda';
+import {DragPreview} from './drag_preview';
+import {UndatedTray} from './undated_tray';
+import {useCalendarMonth} from './use_calendar_month';
+import {useDayDrag} from './use_day_drag';
+
+const MIN_TWO_PANE_WIDTH = 640;
+const SIDE_PANE_WIDTH = 270;
+const CARD_INSET = SPACING.xs + SIZES.border;
+const NO_ROWS = [];
+
+const LIST_PROPS = {
+  keyExtractor: row => row.key,
+  getItemType: row => row.type,
+  maintainVisibleContentPosition: {disabled: true},
+  contentContainerStyle: {paddingBottom: SPACING.lg},
+};
+
+/**
+ * A month of the calendar, the items of the selected day, and the undated ones
+ * to drag onto a day: in a tray below, or in a side pane on a wide screen.
+ */
+export const CalendarView = observer(function CalendarView() {
+  const {t} = useTranslation();
+  const {plan} = useStore().project;
+  const actions = useItemActions();
+  const runAction = useRunAction();
+  const margin = useContentMargin();
+  const screenWidth = useScreenWidth();
+  const month = useCalendarMonth();
+  const {date, outsideItems, undatedItems} = month;
+
+  const contentWidth = screenWidth - 2 * margin;
+  const hasSidePane = screenWidth >= MIN_TWO_PANE_WIDTH;
+  const paneWidth = hasSidePane
+    ? contentWidth - SIDE_PANE_WIDTH - SPACING.lg
+    : contentWidth;
+  const layout = layOutMonthInWidth(
+    plan.calendar,
+    date,
+    paneWidth - 2 * CARD_INSET,
+  );
+  const {refs, pointer, draggedItem, targetDay, startDrag} = useDayDrag({
+    layout,
+    onDrop(item, day) {
+      runAction(() => plan.setStoryDate(item, {...date, day}));
+      month.selectDay(day);
+    },
+  });
+
+  const rows = [
+    {
+      key: 'day',
+      title: plan.formatStoryDate(date, 'dayMonth'),
+      items: month.dayItems,
+      emptyMessage: t('plan.calendar.emptyDay'),
+      addAction: {
+        accessibilityLabel: t('plan.calendar.addToDay', {
+          date: plan.formatStoryDate(date),
+        }),
+        onPress: () => actions.addToDay(date),
+      },
+    },
+    outsideItems.length > 0 && {
+      key: 'outside',
+      title: t('plan.calendar.outside', {count: outsideItems.length}),
+      items: outsideItems,
+    },
+    hasSidePane &&
+      undatedItems.length > 0 && {
+        key: 'undated',
+        title: t('plan.calendar.tray'),
+        items: undatedItems,
+      },
+  ]
+    .filter(Boolean)
+    .flatMap(buildAgendaSection);
+
+  const renderRow = ({item: row}) => (
+    <AgendaListRow
+      row={row}
+      shownDate={date}
+      actions={actions}
+      startDrag={startDrag}
+    />
+  );
+
+  return (
+    <View ref={refs.container} collapsable={false} style={styles.fill}>
+      <View style={[styles.panes, {paddingHorizontal: margin}]}>
+        <View style={styles.fill}>
+          <MonthBar date={date} onChange={month.selectDate} />
+          <View ref={refs.viewport} collapsable={false} style={styles.fill}>
+            <FlashList
+              {...LIST_PROPS}
+              ref={refs.list}
+              data={hasSidePane ? NO_ROWS : rows}
+              renderItem={renderRow}
+              ListHeaderComponent={
+                <Card isPadded style={styles.card}>
+                  <MonthGrid
+                    date={date}
+                    layout={layout}
+                    selectedDay={date.day}
+                    dropTargetDay={targetDay}
+                    dotsByDay={month.dotsByDay}
+                    rowsRef={refs.rows}
+                    onPressDay={month.selectDay}
+                  />
+                </Card>
+              }
+            />
+          </View>
+        </View>
+        {hasSidePane && (
+          <View style={styles.sidePane}>
+            <FlashList {...LIST_PROPS} data={rows} renderItem={renderRow} />
+          </View>
+        )}
+      </View>
+      {!hasSidePane && undatedItems.length > 0 && (
+        <UndatedTray
+          items={undatedItems}
+          draggedItem={draggedItem}
+          startDrag={startDrag}
+          onPress={item => actions.chooseDate(item, date)}
+        />
+      )}
+      {draggedItem && (
+        <DragPreview
+          title={draggedItem.source.title}
+          dateLabel={
+            targetDay === null
+              ? t('plan.calendar.dropHint')
+              : plan.formatStoryDate({...date, day: targetDay})
+          }
+          pointer={pointer}
+          containerWidth={screenWidth}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  panes: {flex: 1, flexDirection: 'row', gap: SPACING.lg},
+  sidePane: {width: SIDE_PANE_WIDTH},
+  card: {padding: SPACING.xs},
+});

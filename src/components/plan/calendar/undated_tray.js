@@ -1,0 +1,89 @@
+import {FlashList} from '@shopify/flash-list';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+
+import {createThemedStyles, OPACITY, SIZES, SPACING} from '../../../theme';
+import {AppText} from '../../app_text';
+import {Chip} from '../../controls/chip';
+import {useContentMargin} from '../../layout/use_content_margin';
+import {useDragGesture} from '../../use_drag_gesture';
+
+const MAX_CHIP_WIDTH = 240;
+const FIXED_SCROLL_POSITION = {disabled: true};
+
+const getId = item => item.id;
+
+function TrayChip({item, isDragged, startDrag, onPress}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {gesture, handlePress} = useDragGesture({
+    startDrag: point => startDrag(item, point),
+    onPress: () => onPress(item),
+    isVerticalOnly: true,
+  });
+  const {title} = item.source;
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        style={[styles.chip, isDragged && styles.dragged]}>
+        <Chip
+          icon={GripVertical}
+          label={title}
+          accessibilityLabel={t('plan.actions.setDateFor', {name: title})}
+          onPress={handlePress}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** A strip of undated `items`: a swipe scrolls it, and a pull upwards drags one. */
+export function UndatedTray({items, draggedItem, startDrag, onPress}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const margin = useContentMargin();
+  const {fontScale} = useWindowDimensions();
+  return (
+    <View style={styles.tray}>
+      <AppText
+        role="heading"
+        variant="sectionLabel"
+        color="textSecondary"
+        style={{paddingHorizontal: margin + SPACING.xs}}>
+        {t('plan.calendar.tray')}
+      </AppText>
+      <View style={{height: SIZES.touchTarget * Math.max(fontScale, 1)}}>
+        <FlashList
+          horizontal
+          data={items}
+          keyExtractor={getId}
+          showsHorizontalScrollIndicator={false}
+          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+          contentContainerStyle={{paddingHorizontal: margin}}
+          renderItem={({item}) => (
+            <TrayChip
+              item={item}
+              isDragged={item.id === draggedItem?.id}
+              startDrag={startDrag}
+              onPress={onPress}
+            />
+          )}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  tray: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    borderTopWidth: SIZES.border,
+    borderTopColor: colors.border,
+  },
+  chip: {maxWidth: MAX_CHIP_WIDTH, paddingRight: SPACING.sm},
+  dragged: {opacity: OPACITY.disabled},
+}));
