@@ -80,6 +80,24 @@ export const states = [
     },
   },
   {
+    name: 'unavailable',
+    files: SAGA_FILES,
+    async reach({page, app}) {
+      await openManuscript(page);
+      await app.runInBackground(() => app.removeFile(SAGA_DIRECTORY));
+      await getButton(page, 'Try again').waitFor();
+    },
+  },
+  {
+    name: 'move_to_long_list',
+    sample: 'large',
+    async reach({page}) {
+      await openManuscript(page, 'The Long Series');
+      await runMenuAction(page, 'Scene 1', 'Move to…');
+      await page.getByRole('searchbox').waitFor();
+    },
+  },
+  {
     name: 'dragging',
     files: SAGA_FILES,
     async reach({page}) {

@@ -81,7 +81,7 @@ function buildNodeActions(store, sheets, runAction) {
       message: i18n.t('deletion.done'),
       action: {
         label: i18n.t('common.undo'),
-        onPress: () => runAction(() => trash.restoreItem(id)),
+        onPress: () => runAction(() => store.project?.trash.restoreItem(id)),
       },
     });
   }
