@@ -2,6 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {installSampleSeries} from '../../dev/sample';
 import {
   deviceFs,
+  findByLabel,
+  leaveForeground,
   findByRole,
   findByText,
   pressControl,
@@ -9,7 +11,7 @@ import {
 } from './support/phone_app';
 
 async function submitPrompt(text) {
-  const field = await screen.findByLabelText(/name|title/i);
+  const field = await findByLabel(/name|title/i);
   fireEvent.changeText(field, text);
   fireEvent(field, 'submitEditing');
 }
@@ -60,4 +62,21 @@ test('every tab opens over the sample series', async () => {
     await pressControl('tab', name);
     expect(await findByRole('tab', name)).toBeSelected();
   }
+});
+
+test('typed text is in the scene file once the app leaves the foreground', async () => {
+  await renderPhoneApp(installSampleSeries);
+  await pressControl('button', /^The Salt Meridian/);
+  await pressControl('button', /^Low Water/);
+  await pressControl('button', /^Market day/);
+  const input = await findByLabel(/^Text of Market day/);
+  const text = 'The gate fell.';
+  const selection = {start: text.length, end: text.length};
+  fireEvent(input, 'change', {nativeEvent: {text, selection}});
+
+  await leaveForeground();
+
+  const scenePath =
+    'Projects/The Salt Meridian/books/low-water/salt-tax/market-day.md';
+  expect(await deviceFs.read(scenePath)).toContain(text);
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {AppRegistry, Platform} from 'react-native';
+import {AppRegistry, AppState, Platform} from 'react-native';
 import RNFS from 'react-native-fs';
 import {createProjectFs} from '../../../src/api/project_fs';
 import * as rootStoreModule from '../../../src/stores/RootStore';
@@ -18,6 +18,7 @@ const [, getRootComponent] = registerComponent.mock.lastCall;
 export const deviceFs = createProjectFs(RNFS, Platform.OS);
 
 beforeEach(async () => {
+  AppState.addEventListener.mockClear();
   await AsyncStorage.clear();
   await deviceFs.remove('Projects');
   jest.spyOn(console, 'error').mockReset();
@@ -65,4 +66,19 @@ export async function findByText(text) {
 /** Presses the first control with `role` and `name` once there is one. */
 export async function pressControl(role, name) {
   fireEvent.press(await findByRole(role, name));
+}
+
+/** Resolves to the first element with the accessibility `label` once there is one. */
+export async function findByLabel(label) {
+  return (await screen.findAllByLabelText(label, {}, WAIT_OPTIONS))[0];
+}
+
+/** Sends the app to the background, and resolves once its write queue is empty. */
+export async function leaveForeground() {
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === 'change') {
+      listener('background');
+    }
+  }
+  await createRootStore.mock.results.at(-1).value.project.waitUntilIdle();
 }
