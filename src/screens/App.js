@@ -5,6 +5,7 @@ import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {CommandHost} from '../components/commands/command_host';
 import {ErrorBoundary} from '../components/feedback/error_boundary';
 import {NoticeHost} from '../components/feedback/notice_host';
 import {SheetHost} from '../components/sheets/sheet_host';
@@ -26,7 +27,9 @@ function Layers() {
       <View style={styles.fill}>
         <ErrorBoundary>
           <SheetHost>
-            <Tabs />
+            <CommandHost>
+              <Tabs />
+            </CommandHost>
           </SheetHost>
         </ErrorBoundary>
         <NoticeHost />

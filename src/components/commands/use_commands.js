@@ -28,8 +28,7 @@ function useScopeEffect({handlers, context, isScreen}) {
  * ids must not change between renders. The optional function `isAvailable` is
  * called on use. An error from `run` becomes a notice.
  *
- * `context.sceneId` is the current scene for extensions. `context.getInput()`
- * returns the input (`{isFocused, focus}`) that regains focus after the palette.
+ * `context.sceneId` is the current scene for extensions and New scene.
  */
 export function useCommands(handlers, context) {
   useFocusEffect(useScopeEffect({handlers, context, isScreen: true}));

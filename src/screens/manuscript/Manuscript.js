@@ -22,6 +22,7 @@ import {
   useSheets,
   useStore,
 } from '../../components';
+import {PaletteButton} from '../../components/commands/palette_button';
 import {Outline} from '../../components/manuscript/outline';
 import {ProjectWarningBanner} from '../../components/warnings/warning_badges';
 
@@ -46,6 +47,7 @@ function ManuscriptHeader() {
 
   return (
     <Header leading={<BookSwitcher />}>
+      <PaletteButton />
       <IconButton
         icon={ListFilter}
         label={t('projectHome.smartLists')}

@@ -20,6 +20,7 @@ import {
   useRunAction,
   useStore,
 } from '../../components';
+import {PaletteButton} from '../../components/commands/palette_button';
 import {formatProjectSize} from '../../components/formatting';
 import {BookRow} from '../../components/projects/book_row';
 import {QuickLinks} from '../../components/projects/quick_links';
@@ -54,6 +55,7 @@ const ProjectOverview = observer(function ProjectOverview() {
     <Screen
       header={
         <Header>
+          <PaletteButton />
           <IconButton
             icon={Ellipsis}
             label={t('common.moreFor', {name: project.name})}

@@ -23,6 +23,7 @@ import {
   useRunAction,
   useStore,
 } from '../../components';
+import {PaletteButton} from '../../components/commands/palette_button';
 import {ContinueCard} from '../../components/projects/continue_card';
 import {ProjectCard} from '../../components/projects/project_card';
 
@@ -103,6 +104,7 @@ export const Projects = observer(function Projects() {
 
   const header = (
     <Header>
+      <PaletteButton />
       <IconButton
         icon={Plus}
         color="accent"

@@ -1,4 +1,11 @@
 import {action, makeObservable, observableRef} from 'mobx';
+import * as v from 'valibot';
+
+import {parseRecord} from '../../storage/record_text';
+
+const RECENT_KEYS_STORAGE_KEY = 'deckle.recentPaletteItems';
+// More than are shown, because some belong to other projects or cannot run now.
+const MAX_RECENT_KEY_COUNT = 30;
 
 /**
  * The handlers of the app's commands, and whether the palette is open.
@@ -9,6 +16,8 @@ import {action, makeObservable, observableRef} from 'mobx';
 export class CommandStore {
   scopes = [];
   isPaletteOpen = false;
+  /** The keys of the palette items that were chosen last, newest first. */
+  recentKeys = [];
 
   constructor(root) {
     this.root = root;
@@ -18,6 +27,25 @@ export class CommandStore {
       setScopes: action,
       setPaletteOpen: action,
     });
+  }
+
+  /** Reads `recentKeys`. Never rejects. */
+  async load() {
+    const text = await this.root.services.settingsStorage
+      .getItem(RECENT_KEYS_STORAGE_KEY)
+      .catch(() => null);
+    this.recentKeys = parseRecord(v.array(v.string()), text) ?? [];
+  }
+
+  /** Puts a palette item first in `recentKeys`. A failure to store them loses only the order. */
+  addRecentKey(key) {
+    this.recentKeys = [...new Set([key, ...this.recentKeys])].slice(
+      0,
+      MAX_RECENT_KEY_COUNT,
+    );
+    this.root.services.settingsStorage
+      .setItem(RECENT_KEYS_STORAGE_KEY, JSON.stringify(this.recentKeys))
+      .catch(() => {});
   }
 
   /** Returns the function that removes `scope` again. */
@@ -35,6 +63,15 @@ export class CommandStore {
       .find(handler => handler.id === id);
   }
 
+  /** Whether the focused screen handles the command `id`. */
+  isScreenCommand(id) {
+    return this.scopes.some(
+      scope =>
+        scope.isScreen &&
+        scope.getHandlers().some(handler => handler.id === id),
+    );
+  }
+
   /** Whether the command `id` can run now. */
   isAvailable(id) {
     const handler = this.findHandler(id);
@@ -46,7 +83,7 @@ export class CommandStore {
     return this.isAvailable(id) ? this.findHandler(id).run() : undefined;
   }
 
-  /** Returns the focused screen's `{sceneId, getInput}`; either may be absent. */
+  /** Returns the focused screen's `{sceneId}`, which may be empty. */
   getContext() {
     return Object.assign({}, ...this.scopes.map(scope => scope.getContext()));
   }
