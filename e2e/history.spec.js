@@ -1,7 +1,7 @@
 import {expect, test} from './support/base';
+import {DOCK_PATH} from './support/editor';
 import {
   buildDockFiles,
-  DOCK_PATH,
   getChanges,
   getVersionRows,
   openHistory,

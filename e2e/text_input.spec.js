@@ -1,29 +1,17 @@
 import {expect, test} from './support/base';
-import {buildDockFiles, DOCK_PATH} from './support/history';
-import {openScene} from './support/manuscript';
-import {openSaga} from './support/saga';
+import {expectDockBody, getPage, openDock} from './support/editor';
 
 test.use({permissions: ['clipboard-read', 'clipboard-write']});
 
 async function openDockAtEnd({page, app}, body) {
-  await openSaga({page, app}, {files: buildDockFiles(body)});
-  await openScene(page, 'Dock');
-  await page.getByRole('textbox').click();
-  await page.keyboard.press('ControlOrMeta+End');
+  await openDock({page, app}, body);
+  await getPage(page).press('ControlOrMeta+End');
 }
 
 async function pressKeys(page, keys) {
   for (const key of keys) {
     await page.keyboard.press(key);
   }
-}
-
-async function expectBody(app, expected) {
-  await app.runInBackground();
-  await expect(async () => {
-    const [, , body] = (await app.readFile(DOCK_PATH)).split('---\n');
-    expect(body).toBe(`${expected}\n`);
-  }).toPass({timeout: 10_000});
 }
 
 test('Enter splits a paragraph and Backspace joins it again', async ({
@@ -33,14 +21,14 @@ test('Enter splits a paragraph and Backspace joins it again', async ({
   await openDockAtEnd({page, app}, 'Dusk.');
   await page.keyboard.type('\n"Dawn--"\nNoon');
   await pressKeys(page, ['Home', 'Backspace', 'Space']);
-  await expectBody(app, 'Dusk.\n\n“Dawn—” Noon');
+  await expectDockBody(app, 'Dusk.\n\n“Dawn—” Noon');
 });
 
 test('Backspace removes a whole emoji', async ({page, app}) => {
   await openDockAtEnd({page, app}, 'Dusk');
   await page.keyboard.insertText('👩‍🌾');
   await pressKeys(page, ['Backspace', '.']);
-  await expectBody(app, 'Dusk.');
+  await expectDockBody(app, 'Dusk.');
 });
 
 test('a paragraph moved through the clipboard keeps its italics', async ({
@@ -55,7 +43,7 @@ test('a paragraph moved through the clipboard keeps its italics', async ({
     'ControlOrMeta+v',
     'Enter',
   ]);
-  await expectBody(app, 'The *sea* rose.\n\nDusk.');
+  await expectDockBody(app, 'The *sea* rose.\n\nDusk.');
 });
 
 test('a word that is still being composed is saved', async ({page, app}) => {
@@ -69,16 +57,16 @@ test('a word that is still being composed is saved', async ({page, app}) => {
       selectionEnd: text.length,
     });
   }
-  await expectBody(app, 'Dusk.\n\nDawn');
+  await expectDockBody(app, 'Dusk.\n\nDawn');
   await page.keyboard.insertText('Dawning');
   await page.keyboard.type('.');
-  await expectBody(app, 'Dusk.\n\nDawning.');
+  await expectDockBody(app, 'Dusk.\n\nDawning.');
 });
 
 test('the caret stays in view while typing', async ({page, app}) => {
   await openDockAtEnd({page, app}, 'Dusk.');
   await page.keyboard.type(`${'\na'.repeat(30)}\nDawn.`);
-  await expect(page.getByRole('textbox').getByText('Dawn.')).toBeInViewport();
+  await expect(getPage(page).getByText('Dawn.')).toBeInViewport();
 });
 
 test('a keystroke redraws one paragraph', async ({page, app}) => {

@@ -5,6 +5,7 @@ import {
   extractPlainText,
 } from '../../src/editor/plain_text';
 import {getBlockStyle, MARK_NAMES} from '../../src/editor/schema';
+import {countWords, splitWords} from '../../src/editor/word_count';
 import {openEditor} from './support/editor_driver';
 
 const SEED = 20270111;
@@ -135,6 +136,12 @@ test('the plain text and word count of a body match the editor', () => {
     const {buffer} = openEditor(markdown);
     expect(extractPlainText(markdown)).toBe(buffer.text);
     expect(countMarkdownWords(markdown)).toBe(buffer.statistics.wordCount);
+  });
+});
+
+test('counting words agrees with splitting them', () => {
+  assertProperty(1000, createTextArbitrary(10), text => {
+    expect(countWords(text)).toBe(splitWords(text).length);
   });
 });
 

@@ -1,10 +1,6 @@
 import {expect, test} from '../support/base';
-import {
-  buildDockFiles,
-  DOCK_PATH,
-  getVersionRows,
-  openHistory,
-} from '../support/history';
+import {DOCK_PATH} from '../support/editor';
+import {buildDockFiles, getVersionRows, openHistory} from '../support/history';
 import {getButton} from '../support/manuscript';
 import {openSaga} from '../support/saga';
 

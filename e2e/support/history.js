@@ -1,4 +1,5 @@
 import {expect} from './base';
+import {buildDockFile, DOCK_PATH} from './editor';
 import {
   getButton,
   getSheet,
@@ -8,12 +9,9 @@ import {
 } from './manuscript';
 import {SAGA_DIRECTORY} from './saga';
 
-/** The file of Saga's scene "Dock". */
-export const DOCK_PATH = `${SAGA_DIRECTORY}/books/ebb/harbour/dock.md`;
-
 /** Returns Dock's file with `body`, and one snapshot for each of `versions`, oldest first. */
 export function buildDockFiles(body, versions = []) {
-  const files = {[DOCK_PATH]: `---\nid: dock\ntitle: Dock\n---\n${body}\n`};
+  const files = {[DOCK_PATH]: buildDockFile(`${body}\n`)};
   versions.forEach(({body: markdown, label = null}, index) => {
     const time = Date.now() - (versions.length - index) * 3600_000;
     const wordCount = markdown.split(/\s+/).length;

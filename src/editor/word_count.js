@@ -1,13 +1,26 @@
 // Every Unicode space separates words except the no-break ones.
-const WORD =
-  /[^ \t-\r\u1680\u2000-\u2006\u2008-\u200a\u2028\u2029\u205f\u3000]+/g;
+const RARE_SPACES =
+  '\\t\\v-\\r\\u1680\\u2000-\\u2006\\u2008-\\u200a\\u2028\\u2029\\u205f\\u3000';
+const RARE_SPACE = new RegExp(`[${RARE_SPACES}]`);
+const WORD = new RegExp(`[^ \\n${RARE_SPACES}]+`, 'g');
 
 /** Returns the whitespace-separated tokens of `text`. No-break spaces join. */
 export function splitWords(text) {
   return text.match(WORD) ?? [];
 }
 
-/** Returns the number of whitespace-separated tokens in `text`. */
+function countSingleSpacedWords(line) {
+  const edgeSpaceCount = line.startsWith(' ') + line.endsWith(' ');
+  return line === '' ? 0 : line.split(' ').length - edgeSpaceCount;
+}
+
+/** Returns the number of tokens that `splitWords` finds in `text`. */
 export function countWords(text) {
-  return splitWords(text).length;
+  if (text.includes('  ') || RARE_SPACE.test(text)) {
+    return splitWords(text).length;
+  }
+  // Without a JIT, splitting takes half the time of matching.
+  return text
+    .split('\n')
+    .reduce((total, line) => total + countSingleSpacedWords(line), 0);
 }

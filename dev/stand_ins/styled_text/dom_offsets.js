@@ -1,33 +1,21 @@
 import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
 
-function getParagraphText(element) {
-  return [...element.childNodes]
-    .filter(node => !node.hidden)
-    .map(node => node.textContent)
-    .join('');
+function getSize(element) {
+  return element.textContent.length + BLOCK_SEPARATOR.length;
 }
 
 /** Returns the plain text that the paragraph elements of `root` show. */
 export function readText(root) {
-  return [...root.childNodes].map(getParagraphText).join(BLOCK_SEPARATOR);
+  return [...root.children]
+    .map(element => element.textContent)
+    .join(BLOCK_SEPARATOR);
 }
 
 function toOffset(root, container, containerOffset) {
-  let offset = 0;
-  for (const [index, element] of [...root.childNodes].entries()) {
-    if (container === root && index === containerOffset) {
-      return offset;
-    }
-    const {length} = getParagraphText(element);
-    if (element.contains(container)) {
-      const range = new Range();
-      range.setStart(element, 0);
-      range.setEnd(container, containerOffset);
-      return offset + Math.min(range.toString().length, length);
-    }
-    offset += length + BLOCK_SEPARATOR.length;
-  }
-  return Math.max(0, offset - BLOCK_SEPARATOR.length);
+  const range = new Range();
+  range.setStart(root, 0);
+  range.setEnd(container, containerOffset);
+  return range.toString().length;
 }
 
 /** Converts a DOM range inside `root` to `{start, end}` text offsets. */
@@ -40,19 +28,15 @@ export function toTextRange(root, range) {
 }
 
 function toDomPoint(root, offset) {
-  let element = root.firstChild;
+  let element = root.firstElementChild;
   let remaining = offset;
-  while (element.nextSibling) {
-    const size = getParagraphText(element).length + BLOCK_SEPARATOR.length;
-    if (remaining < size) {
-      break;
-    }
-    remaining -= size;
-    element = element.nextSibling;
+  while (element.nextElementSibling && remaining >= getSize(element)) {
+    remaining -= getSize(element);
+    element = element.nextElementSibling;
   }
-  remaining = Math.min(remaining, getParagraphText(element).length);
+  remaining = Math.min(remaining, element.textContent.length);
   const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode() && !walker.currentNode.parentElement.hidden) {
+  while (walker.nextNode()) {
     if (remaining <= walker.currentNode.length) {
       return [walker.currentNode, remaining];
     }

@@ -15,7 +15,7 @@ export function toCss(style) {
   };
 }
 
-function fillElement(element, {paragraph, isLast, getRunStyle, gap}) {
+function fillElement({element, paragraph, isLast, getRunStyle, gap}) {
   const spans = paragraph.runs.map(run => {
     const span = document.createElement('span');
     Object.assign(span.style, toCss(getRunStyle(paragraph.style, run.styles)));
@@ -29,47 +29,48 @@ function fillElement(element, {paragraph, isLast, getRunStyle, gap}) {
   if (/(?:^|\n)$/.test(paragraph.text)) {
     element.append(document.createElement('br'));
   }
-  // Makes the input's textContent equal its plain text.
-  if (!isLast) {
-    const separator = document.createElement('span');
-    Object.assign(separator, {hidden: true, textContent: BLOCK_SEPARATOR});
-    element.append(separator);
+}
+
+/** Makes `nodes` the children of `root`, without moving those that are in order. */
+function setChildren(root, nodes) {
+  const nodeSet = new Set(nodes);
+  [...root.childNodes]
+    .filter(child => !nodeSet.has(child))
+    .forEach(child => child.remove());
+  let nextSibling = root.firstChild;
+  for (const node of nodes) {
+    if (node === nextSibling) {
+      nextSibling = node.nextSibling;
+    } else {
+      root.insertBefore(node, nextSibling);
+    }
   }
 }
 
 /**
- * Makes the children of `root` show `paragraphs`, one element each. `drawn` is
- * the Map that the previous call returned; unchanged paragraphs are not touched.
+ * Makes `root` show `paragraphs`, one element each. The invisible separators
+ * between them make its textContent equal the plain text. `drawn` is the Map that
+ * the previous call returned; unchanged paragraphs are not touched.
  */
 export function drawParagraphs(root, drawn, {paragraphs, getRunStyle, gap}) {
   const nextDrawn = new Map();
-  paragraphs.forEach((paragraph, index) => {
-    const isLast = index === paragraphs.length - 1;
+  const nodes = paragraphs.flatMap((paragraph, index) => {
     const previous = drawn.get(paragraph.key);
-    const element = previous?.element ?? document.createElement('p');
-    const entry = {element, paragraph, isLast, getRunStyle, gap};
-    if (
-      !previous ||
-      Object.keys(entry).some(key => entry[key] !== previous[key])
-    ) {
-      fillElement(element, entry);
+    const entry = {
+      element: previous?.element ?? document.createElement('p'),
+      separator:
+        previous?.separator ?? document.createTextNode(BLOCK_SEPARATOR),
+      isLast: index === paragraphs.length - 1,
+      paragraph,
+      getRunStyle,
+      gap,
+    };
+    if (Object.keys(entry).some(key => entry[key] !== previous?.[key])) {
+      fillElement(entry);
     }
     nextDrawn.set(paragraph.key, entry);
+    return entry.isLast ? [entry.element] : [entry.element, entry.separator];
   });
-
-  const elements = new Set([...nextDrawn.values()].map(entry => entry.element));
-  for (const child of [...root.childNodes]) {
-    if (!elements.has(child)) {
-      child.remove();
-    }
-  }
-  let nextSibling = root.firstChild;
-  for (const element of elements) {
-    if (element === nextSibling) {
-      nextSibling = element.nextSibling;
-    } else {
-      root.insertBefore(element, nextSibling);
-    }
-  }
+  setChildren(root, nodes);
   return nextDrawn;
 }

@@ -4,10 +4,13 @@
   inset: 0;
   overflow: hidden auto;
   outline: none;
-  white-space: pre-wrap;
   overflow-wrap: break-word;
   font-synthesis: none;
   scrollbar-width: none;
+}
+
+.styled-text p {
+  white-space: pre-wrap;
 }
 
 .styled-text ::selection {

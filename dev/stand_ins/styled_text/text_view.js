@@ -14,6 +14,8 @@ export class TextView {
   selection = {start: 0, end: 0};
   content = null;
   drawn = new Map();
+  /** Whether the DOM shows `text`, so that its selection can be read. */
+  isDrawn = false;
   isComposing = false;
   abortController = new AbortController();
 
@@ -37,6 +39,7 @@ export class TextView {
     listen(document, 'mousedown', event => this.keepFocus(event));
     this.resizeObserver = new ResizeObserver(() => {
       if (this.isFocused()) {
+        this.readSelection();
         this.showSelection();
       }
     });
@@ -68,6 +71,10 @@ export class TextView {
     if (this.isComposing) {
       return;
     }
+    // The browser reports a caret move late, and a redraw must not revert it.
+    if (this.isDrawn) {
+      this.readSelection();
+    }
     const text = content.paragraphs
       .map(({text: part}) => part)
       .join(BLOCK_SEPARATOR);
@@ -79,6 +86,7 @@ export class TextView {
     };
     this.text = text;
     this.drawn = drawParagraphs(this.root, this.drawn, content);
+    this.isDrawn = true;
     if (this.isFocused()) {
       this.showSelection();
     }
@@ -168,10 +176,10 @@ export class TextView {
     const caret = start + insertedText.length;
     this.text = this.text.slice(0, start) + insertedText + this.text.slice(end);
     this.selection = {start: caret, end: caret};
-    const {content} = this;
+    this.isDrawn = false;
     this.onChange({text: this.text, selection: this.selection});
-    if (this.content === content) {
-      this.update(content);
+    if (!this.isDrawn) {
+      this.update(this.content);
     }
   }
 

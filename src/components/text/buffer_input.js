@@ -35,7 +35,7 @@ export const BufferInput = observer(function BufferInputView({
   const [hasFocus, setHasFocus] = useState(autoFocus && !isReadOnly);
   const [measuredWidth, setMeasuredWidth] = useState(null);
   const windowWidth = useWindowDimensions().width;
-  const {selectionRequest} = buffer;
+  const {contentKey, selectionRequest} = buffer;
   const appliedRequestRef = useRef(selectionRequest);
 
   useImperativeHandle(ref, () => ({
@@ -47,12 +47,23 @@ export const BufferInput = observer(function BufferInputView({
 
   useEffect(() => {
     if (isActive && appliedRequestRef.current !== selectionRequest) {
+      ownSelectionRef.current = null;
       inputRef.current.setSelection(buffer.selection);
     }
     appliedRequestRef.current = selectionRequest;
   }, [buffer, isActive, selectionRequest]);
 
-  // An update from the other input also moves this one's native selection.
+  useEffect(() => {
+    ownSelectionRef.current = null;
+  }, [contentKey]);
+
+  function handleChange(event) {
+    ownSelectionRef.current = null;
+    buffer.handleTextChange(event);
+  }
+
+  // An update from the other input also moves this one's native selection, so it
+  // reaches the buffer only once this input has focus.
   function handleSelectionChange(selection) {
     ownSelectionRef.current = selection;
     if (inputRef.current?.isFocused()) {
@@ -62,7 +73,7 @@ export const BufferInput = observer(function BufferInputView({
 
   function handleFocus() {
     setHasFocus(true);
-    if (!isActive && ownSelectionRef.current) {
+    if (ownSelectionRef.current) {
       buffer.setSelection(ownSelectionRef.current);
     }
     buffer.clearRevealedRange();
@@ -83,7 +94,7 @@ export const BufferInput = observer(function BufferInputView({
       style={styles.container}
       onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
       <services.StyledTextInput
-        key={buffer.contentKey}
+        key={contentKey}
         ref={inputRef}
         paragraphs={buffer.paragraphs}
         getRunStyle={getRunStyle}
@@ -96,7 +107,7 @@ export const BufferInput = observer(function BufferInputView({
         selectionColor={colors.accent}
         editable={!isReadOnly}
         autoFocus={hasFocus}
-        onChange={event => buffer.handleTextChange(event)}
+        onChange={handleChange}
         onSelectionChange={handleSelectionChange}
         onFocus={handleFocus}
         onBlur={handleBlur}
