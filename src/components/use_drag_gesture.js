@@ -25,9 +25,10 @@ export function useDragGesture({startDrag, onPress, isVerticalOnly = false}) {
 
   const panConfig = {
     disableReanimated: true,
-    ...(isVerticalOnly
-      ? {activeOffsetY: [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE]}
-      : {minDistance: MIN_DRAG_DISTANCE}),
+    minDistance: isVerticalOnly ? undefined : MIN_DRAG_DISTANCE,
+    activeOffsetY: isVerticalOnly
+      ? [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE]
+      : undefined,
     onBegin: event => {
       stateRef.current = {
         origin: getPoint(event),
