@@ -1,5 +1,5 @@
 import {expect} from './base';
-import {getButton, getRow, pressSheetButton} from './manuscript';
+import {getButton, getRow, getSheet, pressSheetButton} from './manuscript';
 import {openSagaManuscript, SAGA_DIRECTORY} from './saga';
 
 /** The file of the scene that `openDock` opens. */
@@ -98,4 +98,24 @@ export async function expectDockBody(app, expectedBody) {
   await expect
     .poll(() => app.readFile(DOCK_PATH))
     .toBe(buildDockFile(expectedBody));
+}
+
+/** Chooses a style from the toolbar's paragraph menu. */
+export async function chooseParagraphStyle(page, name) {
+  await getButton(page, 'Paragraph style').click();
+  await page.getByRole('menuitem', {name}).click();
+}
+
+/** Fills the open comment or footnote sheet, and presses its button `label`. */
+export async function submitAnnotation(page, text, label = 'Add') {
+  await getSheet(page).getByRole('textbox').fill(text);
+  await pressSheetButton(page, label);
+}
+
+/** Comments on the first `quote` in the only page, and waits for the caret. */
+export async function addComment(page, quote, text) {
+  await selectText(getPage(page), quote);
+  await getButton(page, 'Add comment').click();
+  await submitAnnotation(page, text);
+  await expect(getPage(page)).toBeFocused();
 }
