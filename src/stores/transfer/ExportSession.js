@@ -67,9 +67,7 @@ export class ExportSession {
     return task.run('reading', async () => {
       await project.waitUntilIdle();
       const book = project.manuscript.requireNode(bookId, 'book');
-      const chapters = book.chapters.filter(
-        ({id}) => chapterIds?.includes(id) ?? true,
-      );
+      const chapters = this.listChapters(book, chapterIds);
       if (chapters.length === 0) {
         throw new AppError('exportNoChapters');
       }
@@ -87,6 +85,11 @@ export class ExportSession {
           : formatMarkdownManuscript(manuscript);
       return this.saveFile(book.title, format, content);
     });
+  }
+
+  /** Returns the chosen chapters in the book's order; all without `chapterIds`. */
+  listChapters(book, chapterIds) {
+    return book.chapters.filter(({id}) => chapterIds?.includes(id) ?? true);
   }
 
   rememberAuthorName(authorName) {

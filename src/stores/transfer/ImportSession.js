@@ -22,7 +22,7 @@ export class ImportSession {
   task = new TransferTask();
   /** The result of planImport for the chosen source, or null. */
   plan = null;
-  /** `{name, bookId, sceneCount, wordCount, warnings}` after the copy; `bookId` is null for a project. */
+  /** `{name, isBook, sceneCount, warnings}` after the copy, with `wordCount` if it `isOpen`. */
   result = null;
   pickedDirectory = null;
 
@@ -77,22 +77,7 @@ export class ImportSession {
   copy({name, isBook = false}) {
     return this.task.run('copying', async () => {
       const title = parseName(name);
-      const bookId = isBook
-        ? await this.copyAsBook(title)
-        : await this.copyAsProject(title);
-      const {manuscript, warnings} = this.root.project;
-      const {scenes, wordCount} = manuscript.getBook(bookId) ?? manuscript;
-      this.setState({
-        result: {
-          name: title,
-          bookId,
-          sceneCount: scenes.length,
-          wordCount,
-          warnings: isBook
-            ? scenes.map(scene => scene.warning).filter(Boolean)
-            : warnings,
-        },
-      });
+      await (isBook ? this.copyAsBook(title) : this.copyAsProject(title));
     });
   }
 
@@ -125,12 +110,14 @@ export class ImportSession {
       book: createBook(name, 0),
       onProgress: this.task.reportProgress,
     });
-    this.startOpening();
-    await library.refresh();
-    const {id} = library.descriptions.find(item => item.rootPath === rootPath);
-    await this.root.openProject(id);
-    await this.root.project.waitUntilIdle();
-    return null;
+    await this.finish({name, isBook: false}, async () => {
+      await library.refresh();
+      const copy = library.descriptions.find(row => row.rootPath === rootPath);
+      await this.root.openProject(copy.id);
+      const {project} = this.root;
+      await project.waitUntilIdle();
+      return {contents: project.manuscript, warnings: project.warnings};
+    });
   }
 
   async copyAsBook(title) {
@@ -141,17 +128,30 @@ export class ImportSession {
       book,
       onProgress: this.task.reportProgress,
     });
-    this.startOpening();
-    await project.scanner.rescan(progress => this.task.setState({progress}));
-    project.manuscript.moveBook(book.id);
-    project.selectBook(book.id);
-    await project.flush();
-    return book.id;
+    await this.finish({name: title, isBook: true}, async () => {
+      await project.scanner.rescan(progress => this.task.setState({progress}));
+      project.manuscript.moveBook(book.id);
+      project.selectBook(book.id);
+      await project.flush();
+      const contents = project.manuscript.getBook(book.id);
+      const warnings = contents.scenes.map(scene => scene.warning);
+      return {contents, warnings: warnings.filter(Boolean)};
+    });
   }
 
-  // The copy is in position, so it is too late to cancel.
-  startOpening() {
+  // The copy is in position: it is too late to cancel, and a failure to open it
+  // must not invite a second import.
+  async finish(description, openCopy) {
     this.task.setState({phase: 'opening', progress: null, isCancelled: false});
+    let details = {sceneCount: this.plan.sceneCount, warnings: []};
+    try {
+      const {contents, warnings} = await openCopy();
+      const {scenes, wordCount} = contents;
+      details = {isOpen: true, sceneCount: scenes.length, wordCount, warnings};
+    } catch (error) {
+      this.root.showError(error);
+    }
+    this.setState({result: {...description, ...details}});
   }
 
   setState(patch) {

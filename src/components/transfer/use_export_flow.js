@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+
+import {useSheets} from '../sheets/sheet_context';
+import {useStore} from '../store_context';
+import {ExportSheet} from './export_sheet';
+
+/**
+ * Returns `{openExport({format, bookId, chapterIds})}` for the open project.
+ * `format` is 'docx' (the default), 'markdown' or 'zip'. The other defaults are
+ * the current book and all its chapters.
+ */
+export function useExportFlow() {
+  const {t} = useTranslation();
+  const store = useStore();
+  const sheets = useSheets();
+
+  async function openExport({
+    format = 'docx',
+    bookId = store.project.currentBook?.id,
+    chapterIds = null,
+  } = {}) {
+    const fileName = await sheets.open(ExportSheet, {
+      session: store.transfer.createExport(),
+      initialChoices: {format, bookId, chapterIds},
+    });
+    if (fileName) {
+      store.notices.show({message: t('export.done', {fileName})});
+    }
+  }
+
+  return {openExport};
+}
