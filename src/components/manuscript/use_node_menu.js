@@ -3,13 +3,18 @@ import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 
 import {i18n} from '../../locales';
+import {LONG_SCENE_WORD_COUNT} from '../../stores/transfer/SceneDivision';
 import {formatCount} from '../formatting';
 import {navigateTo} from '../navigation';
 import {useSheets} from '../sheets/sheet_context';
+import {useDivideFlow} from '../transfer/use_divide_flow';
+import {useExportFlow} from '../transfer/use_export_flow';
 import {formatNodeLabel} from './node_labels';
 import {useCreateFlows} from './use_create_flows';
 import {useNodeActions} from './use_node_actions';
@@ -23,6 +28,8 @@ export function useNodeMenu() {
   const sheets = useSheets();
   const nodeActions = useNodeActions();
   const {createChapter, createScene} = useCreateFlows();
+  const {openExport} = useExportFlow();
+  const divideScene = useDivideFlow();
 
   function listKindActions(node) {
     const recolor = createAction('common.color', Palette, () =>
@@ -30,7 +37,12 @@ export function useNodeMenu() {
     );
     switch (node.kind) {
       case 'book':
-        return [recolor];
+        return [
+          recolor,
+          createAction('export.openBook', Share, () =>
+            openExport({bookId: node.id}),
+          ),
+        ];
       case 'act':
         return [
           createAction('create.addChapter', Plus, () => createChapter(node)),
@@ -40,6 +52,9 @@ export function useNodeMenu() {
           recolor,
           createAction('create.addScene', Plus, () =>
             createScene({chapter: node}),
+          ),
+          createAction('export.openChapter', Share, () =>
+            openExport({bookId: node.book.id, chapterIds: [node.id]}),
           ),
         ];
       default:
@@ -56,6 +71,8 @@ export function useNodeMenu() {
               index: node.order + 1,
             }),
           ),
+          node.wordCount > LONG_SCENE_WORD_COUNT &&
+            createAction('divide.title', Scissors, () => divideScene(node.id)),
         ];
     }
   }

@@ -1,4 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import Share from 'lucide-react-native/icons/share';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import Trash from 'lucide-react-native/icons/trash';
 import Waypoints from 'lucide-react-native/icons/waypoints';
@@ -11,11 +12,15 @@ import {SectionLabel} from '../cells/section_label';
 import {formatNumber} from '../formatting';
 import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
+import {formatLastExported} from '../transfer/last_exported';
+import {useExportFlow} from '../transfer/use_export_flow';
 
 /** Project Home's links to the screens that span all books. */
 export const QuickLinks = observer(function QuickLinks() {
   const {t} = useTranslation();
-  const deletedCount = useStore().project.trash.items.length;
+  const {project} = useStore();
+  const {openExport} = useExportFlow();
+  const deletedCount = project.trash.items.length;
   return (
     <>
       <SectionLabel title={t('projectHome.quickLinks')} />
@@ -37,6 +42,14 @@ export const QuickLinks = observer(function QuickLinks() {
           title={t('projectHome.search')}
           hasChevron
           onPress={() => navigateTo('Search')}
+        />
+        <Row
+          icon={Share}
+          title={t('export.title')}
+          titleVariant="body"
+          subtitle={formatLastExported(project)}
+          hasChevron
+          onPress={() => openExport({format: 'zip'})}
         />
         <Row
           icon={Trash}

@@ -1,5 +1,7 @@
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Share from 'lucide-react-native/icons/share';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -26,6 +28,8 @@ import {BookRow} from '../../components/projects/book_row';
 import {QuickLinks} from '../../components/projects/quick_links';
 import {useProjectMenu} from '../../components/projects/use_project_menu';
 import {WorldBibleTiles} from '../../components/projects/world_bible_tiles';
+import {useExportFlow} from '../../components/transfer/use_export_flow';
+import {useImportFlow} from '../../components/transfer/use_import_flow';
 import {ProjectWarningBanner} from '../../components/warnings/warning_badges';
 import {SPACING} from '../../theme';
 
@@ -37,6 +41,8 @@ const ProjectOverview = observer(function ProjectOverview() {
   const runAction = useRunAction();
   const {createBook} = useCreateFlows();
   const showProjectMenu = useProjectMenu();
+  const {openImport} = useImportFlow();
+  const {openExport} = useExportFlow();
   const {books, wordCount} = project.manuscript;
   const summary = {
     id: project.id,
@@ -45,6 +51,18 @@ const ProjectOverview = observer(function ProjectOverview() {
     wordCount,
   };
   const addBook = () => runAction(createBook);
+  const transferActions = [
+    {
+      label: t('import.openAsBook'),
+      icon: FolderInput,
+      onPress: () => openImport({asBook: true}),
+    },
+    {
+      label: t('export.openProject'),
+      icon: Share,
+      onPress: () => openExport({format: 'zip'}),
+    },
+  ];
 
   function openBook(book) {
     project.selectBook(book.id);
@@ -59,7 +77,7 @@ const ProjectOverview = observer(function ProjectOverview() {
           <IconButton
             icon={Ellipsis}
             label={t('common.moreFor', {name: project.name})}
-            onPress={() => showProjectMenu(summary)}
+            onPress={() => showProjectMenu(summary, transferActions)}
           />
         </Header>
       }>

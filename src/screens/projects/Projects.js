@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import Feather from 'lucide-react-native/icons/feather';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -26,6 +27,7 @@ import {
 import {PaletteButton} from '../../components/commands/palette_button';
 import {ContinueCard} from '../../components/projects/continue_card';
 import {ProjectCard} from '../../components/projects/project_card';
+import {useImportFlow} from '../../components/transfer/use_import_flow';
 
 const getProjectId = summary => summary.id;
 
@@ -36,6 +38,7 @@ export const Projects = observer(function Projects() {
   const {library, openingProgress} = store;
   const runAction = useRunAction();
   const {createProject} = useCreateFlows();
+  const {openImport} = useImportFlow();
   const title = t('tabs.ProjectsTab');
 
   useFocusEffect(
@@ -97,6 +100,10 @@ export const Projects = observer(function Projects() {
           title={t('projects.emptyTitle')}
           message={t('projects.emptyMessage')}
           action={{label: t('create.project'), onPress: createProject}}
+          secondaryAction={{
+            label: t('import.emptyStateAction'),
+            onPress: () => runAction(openImport),
+          }}
         />
       )
     );
@@ -105,6 +112,11 @@ export const Projects = observer(function Projects() {
   const header = (
     <Header>
       <PaletteButton />
+      <IconButton
+        icon={FolderInput}
+        label={t('import.title')}
+        onPress={() => runAction(openImport)}
+      />
       <IconButton
         icon={Plus}
         color="accent"

@@ -66,6 +66,7 @@ export class ExportSession {
     const {project, task} = this;
     return task.run('reading', async () => {
       await project.waitUntilIdle();
+      await project.flush();
       const book = project.manuscript.requireNode(bookId, 'book');
       const chapters = this.listChapters(book, chapterIds);
       if (chapters.length === 0) {

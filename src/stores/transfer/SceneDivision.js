@@ -26,7 +26,9 @@ function addTitles(parts, sceneTitle) {
       number = 0;
     }
     number++;
-    const title = Array.from(baseTitle).slice(0, MAX_BASE_TITLE_LENGTH).join('');
+    const title = Array.from(baseTitle)
+      .slice(0, MAX_BASE_TITLE_LENGTH)
+      .join('');
     return {
       ...part,
       title:

@@ -13,8 +13,8 @@ async function readBodyIfPossible(project, scene) {
   try {
     const body = await project.texts.readBody(scene.id);
     // A file that had text and is now empty is damaged, not a blank scene.
-    const wasEmptied = scene.warning?.code === 'emptied' && body === '';
-    return wasEmptied ? null : body;
+    const hadText = scene.wordCount > 0 || scene.warning?.code === 'emptied';
+    return hadText && body === '' ? null : body;
   } catch (error) {
     if (error instanceof AppError || error instanceof FileError) {
       return null;
@@ -25,7 +25,7 @@ async function readBodyIfPossible(project, scene) {
 
 /**
  * Resolves to `{title, chapters: [{title, bodies}]}` for `chapters` of `book`,
- * with unsaved edits. If a scene cannot be read, it rejects and names the
+ * after a flush. If a scene cannot be read, it rejects and names the
  * scenes; with `allowsGaps` it puts a note in the position of each instead.
  */
 export async function readManuscript(project, book, chapters, options) {
