@@ -1,27 +1,28 @@
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
+import {useCallback} from 'react';
 
 import {Avatar, getSwatchForKey} from '../cells/avatar';
 import {useStore} from '../store_context';
+import {useAsyncValue} from '../use_async_value';
 import {getTypeIcon} from './type_icons';
 
 /** Returns the URI of the project's image at `imagePath`, or null until it is known or if it is unreadable. */
 export function useImageUri(imagePath) {
   const {images} = useStore().project;
-  const [image, setImage] = useState(null);
-  useEffect(() => {
-    let isCurrent = true;
-    if (imagePath) {
-      images
-        .getImageUri(imagePath)
-        .catch(() => null)
-        .then(uri => isCurrent && setImage({imagePath, uri}));
-    }
-    return () => {
-      isCurrent = false;
-    };
-  }, [images, imagePath]);
+  const loadImage = useCallback(
+    async () => ({
+      imagePath,
+      uri: imagePath && (await images.getImageUri(imagePath)),
+    }),
+    [images, imagePath],
+  );
+  const {value: image} = useAsyncValue(loadImage);
+  // A recycled row must not show the previous entity's image.
   return image?.imagePath === imagePath ? image.uri : null;
+}
+
+function ImageAvatar({imagePath, ...avatarProps}) {
+  return <Avatar {...avatarProps} imageUri={useImageUri(imagePath)} />;
 }
 
 /** Returns the hex colour of an entity, which a rename does not change. */
@@ -32,13 +33,15 @@ export function getEntityColor(entity) {
 /** An entity's image, else a character's initials, else the icon of its type. */
 export const EntityAvatar = observer(function EntityAvatar({entity, size}) {
   const type = useStore().project.world.getType(entity);
-  return (
-    <Avatar
-      name={entity.name}
-      imageUri={useImageUri(entity.imagePath)}
-      icon={type.id === 'character' ? undefined : getTypeIcon(type)}
-      color={getEntityColor(entity)}
-      size={size}
-    />
+  const avatarProps = {
+    name: entity.name,
+    icon: type.id === 'character' ? undefined : getTypeIcon(type),
+    color: getEntityColor(entity),
+    size,
+  };
+  return entity.imagePath ? (
+    <ImageAvatar {...avatarProps} imagePath={entity.imagePath} />
+  ) : (
+    <Avatar {...avatarProps} />
   );
 });

@@ -6,6 +6,15 @@ import {useStore} from '../store_context';
 import {openEntity} from './entity_row';
 import {getTypeIcon} from './type_icons';
 
+/** Returns `types` as options of `sheets.pickOption`. */
+export function listTypeOptions(types) {
+  return types.map(type => ({
+    value: type.id,
+    label: type.name,
+    icon: getTypeIcon(type),
+  }));
+}
+
 /**
  * Returns `createEntity(typeId, {name, shouldOpen})`, which asks for a name,
  * and first for a type if `typeId` is undefined. By default it opens the new
@@ -21,11 +30,7 @@ export function useCreateEntity() {
         typeId ??
           (await sheets.pickOption({
             title: i18n.t('world.newEntry'),
-            options: world.entityTypes.map(option => ({
-              value: option.id,
-              label: option.name,
-              icon: getTypeIcon(option),
-            })),
+            options: listTypeOptions(world.entityTypes),
           })),
       );
       const name =

@@ -1,6 +1,6 @@
 import {isNounRole} from '../../domain/world/roles';
 import {i18n} from '../../locales';
-import {joinDetails} from '../formatting';
+import {formatCount, joinDetails} from '../formatting';
 import {formatOrdinal} from '../manuscript/node_labels';
 
 /** Returns "parent of" for a noun, and a phrase such as "lives in" unchanged. */
@@ -65,5 +65,25 @@ export function formatBookList(appearances) {
     count,
     others: numbers.slice(0, -1).join(', '),
     last: numbers[count - 1],
+  });
+}
+
+/** Returns the `values` of a change to `entity` on one line, in the order of its fields. */
+export function formatChange(world, entity, values) {
+  return formatValues(
+    world,
+    world
+      .getFields(entity)
+      .filter(({key}) => key in values)
+      .map(field => ({field, value: values[field.key]})),
+  );
+}
+
+/** Returns "86 scenes in 3 books". */
+export function formatAppearanceCount(appearances) {
+  const bookIds = new Set(appearances.map(({scene}) => scene.book.id));
+  return i18n.t('world.entity.scenesInBooks', {
+    scenes: formatCount('scenes', appearances.length),
+    books: formatCount('books', bookIds.size),
   });
 }

@@ -1,2 +1,14 @@
+import {Codex} from './Codex';
+import {Entity} from './Entity';
+import {EntityAppearances} from './EntityAppearances';
+import {EntityType} from './EntityType';
+import {EntityTypes} from './EntityTypes';
+
 /** This feature's screens, by route name. */
-export const codexRoutes = {};
+export const codexRoutes = {
+  Codex,
+  Entity,
+  EntityAppearances,
+  EntityType,
+  EntityTypes,
+};

@@ -1,8 +1,10 @@
 import {action, computed, makeObservable} from 'mobx';
 import {AppError} from '../../domain/app_error';
 import {createId} from '../../domain/ids';
+import {insertItems} from '../../domain/manuscript_edits';
 import {parseName} from '../../domain/names';
 import {
+  convertValue,
   createFieldKey,
   listDistinctTexts,
   listFieldValues,
@@ -92,6 +94,18 @@ export class EntityTypes {
     return {...draft, key, label, options};
   }
 
+  /** Returns the distinct values of a text or number field, as text. */
+  listTextValues(typeId, key) {
+    const field = this.getField(typeId, key);
+    const entities = field ? this.listEntities(typeId) : [];
+    return listDistinctTexts(
+      entities
+        .flatMap(entity => listFieldValues(entity, key))
+        .map(value => convertValue(value, field, {kind: 'text'}) ?? '')
+        .map(String),
+    );
+  }
+
   /** Returns how many values are lost if the field `key` becomes `newField`, or null. */
   countDiscardedValues(typeId, key, newField) {
     const oldField = this.getField(typeId, key);
@@ -173,6 +187,9 @@ export class EntityTypes {
 }
 
 function moveItem(items, item, index) {
-  const otherItems = items.filter(other => other !== item);
-  return [...otherItems.slice(0, index), item, ...otherItems.slice(index)];
+  return insertItems(
+    items.filter(other => other !== item),
+    [item],
+    index,
+  );
 }

@@ -9,8 +9,8 @@ import {
   listDistinctTexts,
   listFieldValues,
 } from '../../domain/world/fields';
-import {foldText} from '../../editor/text_search';
 import {i18n} from '../../locales';
+import {EntitySearch, foldAccents} from './EntitySearch';
 import {EntityTimeline} from './EntityTimeline';
 import {EntityTypes} from './EntityTypes';
 import {MentionIndex} from './MentionIndex';
@@ -19,12 +19,8 @@ import {Relationships} from './Relationships';
 // Hermes crosses into native code for each localeCompare, so names are sorted
 // by a key without case and accents.
 function sortByName(entities) {
-  const getSortKey = name =>
-    foldText(name)
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '');
   return entities
-    .map(entity => ({entity, key: getSortKey(entity.name)}))
+    .map(entity => ({entity, key: foldAccents(entity.name)}))
     .sort((left, right) => (left.key > right.key) - (left.key < right.key))
     .map(({entity}) => entity);
 }
@@ -37,7 +33,7 @@ function omitEmptyValues(values) {
 
 /**
  * The world bible of a project: its entities, and under `types`, `timeline`,
- * `relationships`, `mentions` and `map`, what surrounds them.
+ * `relationships`, `mentions`, `search` and `map`, what surrounds them.
  */
 export class WorldStore {
   constructor(project) {
@@ -46,6 +42,7 @@ export class WorldStore {
     this.timeline = new EntityTimeline(this);
     this.relationships = new Relationships(project);
     this.mentions = new MentionIndex(project);
+    this.search = new EntitySearch(this);
     makeObservable(this, {entities: computed, groups: computed});
   }
 

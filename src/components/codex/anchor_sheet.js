@@ -1,0 +1,135 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {foldAccents} from '../../stores/world/EntitySearch';
+import {SPACING} from '../../theme';
+import {AppText} from '../app_text';
+import {Chip} from '../controls/chip';
+import {SearchField} from '../forms/search_field';
+import {formatNodeLabel} from '../manuscript/node_labels';
+import {Sheet} from '../sheets/sheet';
+import {SheetScrollView} from '../sheets/sheet_scroll_view';
+import {useStore} from '../store_context';
+import {AnchorRow} from './anchor_row';
+import {ChipBar} from './chip_bar';
+
+const LIST_HEIGHT = 520;
+
+function listBookRows(anchors, bookId, expandedIds) {
+  return anchors.filter(
+    ({kind, book, chapter}) =>
+      book.id === bookId &&
+      (kind !== 'scene' || expandedIds.includes(chapter.id)),
+  );
+}
+
+function searchAnchors(anchors, query) {
+  const foldedQuery = foldAccents(query.trim());
+  return anchors.filter(anchor =>
+    foldAccents(formatNodeLabel(anchor)).includes(foldedQuery),
+  );
+}
+
+/**
+ * Picks an act, chapter or scene of any book, and marks those where `entity`
+ * changes. Closes with its id. `renderFooter(close)` renders further choices.
+ */
+export function AnchorSheet({title, entity, selectedId, renderFooter, close}) {
+  const {t} = useTranslation();
+  const {world, manuscript, currentBook} = useStore().project;
+  const selectedAnchor = world.timeline.getAnchor(selectedId);
+  const [bookId, setBookId] = useState(
+    (selectedAnchor?.book ?? currentBook)?.id,
+  );
+  const [expandedIds, setExpandedIds] = useState([selectedAnchor?.chapter?.id]);
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const {anchors} = world.timeline;
+  const rows = isSearching
+    ? searchAnchors(anchors, query)
+    : listBookRows(anchors, bookId, expandedIds);
+  const changedIds = entity.changes.map(change => change.anchorId);
+
+  function renderRow({item: anchor}) {
+    const isExpanded = expandedIds.includes(anchor.id);
+    const toggle = () =>
+      setExpandedIds(
+        isExpanded
+          ? expandedIds.filter(id => id !== anchor.id)
+          : [...expandedIds, anchor.id],
+      );
+    return (
+      <AnchorRow
+        anchor={anchor}
+        isSearchResult={isSearching}
+        isSelected={anchor.id === selectedId}
+        hasChange={changedIds.includes(anchor.id)}
+        isExpanded={isExpanded}
+        onToggle={toggle}
+        onPress={() => close(anchor.id)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={entity.name}
+      footer={renderFooter?.(close)}
+      isFlush
+      isScrollable={false}>
+      <View style={styles.content}>
+        <View style={styles.controls}>
+          <SearchField
+            placeholder={t('world.anchors.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          {!isSearching && manuscript.books.length > 1 && (
+            <ChipBar>
+              {manuscript.books.map(book => (
+                <Chip
+                  key={book.id}
+                  label={formatNodeLabel(book)}
+                  isSelected={book.id === bookId}
+                  onPress={() => setBookId(book.id)}
+                />
+              ))}
+            </ChipBar>
+          )}
+        </View>
+        <FlashList
+          key={`${bookId}:${query}`}
+          data={rows}
+          keyExtractor={anchor => anchor.id}
+          renderItem={renderRow}
+          renderScrollComponent={SheetScrollView}
+          initialScrollIndex={getInitialIndex(rows, selectedId)}
+          ListEmptyComponent={
+            <AppText color="textSecondary" style={styles.empty}>
+              {t(isSearching ? 'common.noMatches' : 'world.anchors.empty')}
+            </AppText>
+          }
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+// Leaves a few rows above the selected one, so that its chapter is in view.
+function getInitialIndex(rows, selectedId) {
+  const index = rows.findIndex(anchor => anchor.id === selectedId) - 3;
+  return index > 0 ? index : undefined;
+}
+
+const styles = StyleSheet.create({
+  content: {height: LIST_HEIGHT, flexShrink: 1},
+  controls: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    gap: SPACING.xs,
+  },
+  empty: {padding: SPACING.xl, textAlign: 'center'},
+});

@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getNameErrorCode} from '../../domain/names';
+import {Button} from '../controls/button';
+import {FormField} from '../forms/form_field';
+import {validateName} from '../forms/validation';
+import {Sheet} from '../sheets/sheet';
+import {useStore} from '../store_context';
+import {useSheetForm} from './use_sheet_form';
+import {createDraft, parseDrafts} from './value_drafts';
+import {ValueInput} from './value_input';
+import {formatAnchor} from './world_labels';
+
+const ALIAS_SEPARATOR = /[,，、\n]/;
+
+/** Edits the name, aliases and base values of `entity`. */
+export function EntitySheet({entity, close}) {
+  const {t} = useTranslation();
+  const {world} = useStore().project;
+  const [fields] = useState(() => world.getFields(entity));
+  const initialAliasText = entity.aliases.join(', ');
+  const form = useSheetForm(
+    () => ({
+      name: entity.name,
+      aliasText: initialAliasText,
+      values: Object.fromEntries(
+        fields.map(field => [
+          field.key,
+          createDraft(world, field, entity.values[field.key]),
+        ]),
+      ),
+    }),
+    {default: 'name'},
+  );
+  const {draft, errors} = form;
+  const changes = world.timeline.listChanges(entity);
+
+  function getHint({key}) {
+    const change = changes.find(({values}) => key in values);
+    const anchor = change && world.timeline.getAnchor(change.anchorId);
+    return (
+      anchor && t('world.entity.changesLater', {anchor: formatAnchor(anchor)})
+    );
+  }
+
+  function save() {
+    const aliases =
+      draft.aliasText === initialAliasText
+        ? entity.aliases
+        : draft.aliasText.split(ALIAS_SEPARATOR);
+    const {values, errors: valueErrors} = parseDrafts(fields, draft.values);
+    const isTooLong = alias => getNameErrorCode(alias) === 'nameTooLong';
+    const name = validateName(draft.name);
+    const aliasText = aliases.some(isTooLong) && t('errors.nameTooLong');
+    if (name || aliasText || Object.keys(valueErrors).length > 0) {
+      form.setErrors({name, aliasText, values: valueErrors});
+    } else {
+      world.updateEntity(entity.id, {name: draft.name, aliases, values});
+      close();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('world.entity.editTitle')}
+      subtitle={changes.length > 0 && t('world.entity.editSubtitle')}
+      isDirty={form.isDirty}
+      footer={
+        <Button label={t('common.save')} onPress={() => form.submit(save)} />
+      }>
+      <FormField
+        label={t('common.name')}
+        value={draft.name}
+        error={errors.name}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={name => form.update({name})}
+      />
+      <FormField
+        label={t('world.entity.aliases')}
+        hint={t('world.entity.aliasesHint')}
+        value={draft.aliasText}
+        error={errors.aliasText}
+        autoCorrect={false}
+        onChangeText={aliasText => form.update({aliasText})}
+      />
+      {fields.map(field => (
+        <ValueInput
+          key={field.key}
+          field={field}
+          entityId={entity.id}
+          draft={draft.values[field.key]}
+          error={errors.values?.[field.key]}
+          hint={getHint(field)}
+          onChange={value =>
+            form.update({values: {...draft.values, [field.key]: value}})
+          }
+        />
+      ))}
+    </Sheet>
+  );
+}

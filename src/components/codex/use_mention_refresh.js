@@ -1,0 +1,35 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {reaction} from 'mobx';
+import {useCallback} from 'react';
+
+import {useStore} from '../store_context';
+
+// The first search reads every scene, so it waits for the screen's transition.
+const FIRST_REFRESH_DELAY_MS = 400;
+
+/** Keeps `world.mentions` current while the screen is focused, and stops when it blurs. */
+export function useMentionRefresh() {
+  const {manuscript, world} = useStore().project;
+  useFocusEffect(
+    useCallback(() => {
+      const {mentions} = world;
+      let controller = new AbortController();
+      function restart() {
+        controller.abort();
+        controller = new AbortController();
+        mentions.refresh(controller.signal);
+      }
+      const delay = mentions.isReady ? 0 : FIRST_REFRESH_DELAY_MS;
+      const timer = setTimeout(restart, delay);
+      const dispose = reaction(
+        () => [mentions.nameIndex, manuscript.scenes.map(({entry}) => entry)],
+        restart,
+      );
+      return () => {
+        clearTimeout(timer);
+        dispose();
+        controller.abort();
+      };
+    }, [manuscript, world]),
+  );
+}

@@ -1,0 +1,33 @@
+import {isEmptyValue, parseNumber} from '../../domain/world/fields';
+import {i18n} from '../../locales';
+
+const TYPED_KINDS = ['text', 'number'];
+
+/** Returns what the input of `field` starts with: text for a typed kind, else the value or null. */
+export function createDraft(world, field, value) {
+  return TYPED_KINDS.includes(field.kind)
+    ? world.formatValue(field, value)
+    : (value ?? null);
+}
+
+/**
+ * Parses the `drafts` of `fields`, by key. Returns `{values, errors}`: an empty
+ * draft gives null, and `errors` holds a message for each invalid one.
+ */
+export function parseDrafts(fields, drafts) {
+  const values = {};
+  const errors = {};
+  for (const {key, kind} of fields) {
+    const draft = TYPED_KINDS.includes(kind) ? drafts[key].trim() : drafts[key];
+    if (isEmptyValue(draft)) {
+      values[key] = null;
+    } else if (kind !== 'number') {
+      values[key] = draft;
+    } else if (parseNumber(draft) === null) {
+      errors[key] = i18n.t('errors.numberInvalid');
+    } else {
+      values[key] = parseNumber(draft);
+    }
+  }
+  return {values, errors};
+}

@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+
+import {isDateValue} from '../../domain/world/fields';
+import {ChoiceField} from '../forms/choice_field';
+import {FormField} from '../forms/form_field';
+import {StoryDateField} from '../plan/story_date_field';
+import {EntityField} from './entity_field';
+
+// The numeric keypad of iOS has no minus sign.
+const NUMBER_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+/** The input for one `field` of the entity `entityId`. `draft` comes from `createDraft`. */
+export function ValueInput({field, entityId, draft, onChange, error, hint}) {
+  const {t} = useTranslation();
+  const props = {label: field.label, hint};
+  switch (field.kind) {
+    case 'date':
+      return (
+        <StoryDateField
+          {...props}
+          value={isDateValue(draft) ? draft : null}
+          onChange={onChange}
+        />
+      );
+    case 'choice':
+      return (
+        <ChoiceField
+          {...props}
+          value={draft}
+          onChange={onChange}
+          options={[...new Set([null, ...field.options, draft])].map(value => ({
+            value,
+            label: String(value ?? t('common.none')),
+          }))}
+        />
+      );
+    case 'entityRef':
+      return (
+        <EntityField
+          {...props}
+          isOptional
+          excludedId={entityId}
+          value={draft}
+          onChange={onChange}
+        />
+      );
+    default:
+      return (
+        <FormField
+          {...props}
+          error={error}
+          value={draft}
+          onChangeText={onChange}
+          keyboardType={field.kind === 'number' ? NUMBER_KEYBOARD : 'default'}
+        />
+      );
+  }
+}
