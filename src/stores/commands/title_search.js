@@ -33,6 +33,19 @@ function scoreTitle(title, query, terms) {
   return terms.every(isAtWordStart) ? SCORES.wordStart : SCORES.inside;
 }
 
+// Spares Fuse most titles: each error breaks at most two of the query's bigrams.
+function findCandidateIndexes(titles, query) {
+  const bigrams = Array.from({length: query.length - 1}, (_, index) =>
+    query.slice(index, index + 2),
+  );
+  const maxErrorCount = Math.floor(query.length * FUSE_OPTIONS.threshold);
+  const countMissingBigrams = title =>
+    bigrams.filter(bigram => !title.includes(bigram)).length;
+  return [...titles.keys()].filter(
+    index => countMissingBigrams(titles[index]) <= 2 * maxErrorCount,
+  );
+}
+
 /**
  * Returns `search(query, limit)` over the `title` of `items`, which gives the
  * best `{item, score}` first. It ignores case, accents and the order of words.
@@ -40,7 +53,6 @@ function scoreTitle(title, query, terms) {
  */
 export function createTitleSearch(items) {
   const titles = items.map(item => normalizeText(item.title));
-  const fuse = new Fuse(titles, FUSE_OPTIONS);
 
   function findExactMatches(query) {
     const terms = query.split(/\s+/);
@@ -53,10 +65,14 @@ export function createTitleSearch(items) {
   }
 
   function findFuzzyMatches(query) {
-    return fuse
-      .search(query.slice(0, MAX_FUZZY_QUERY_LENGTH))
+    const indexes = findCandidateIndexes(titles, query);
+    return new Fuse(
+      indexes.map(index => titles[index]),
+      FUSE_OPTIONS,
+    )
+      .search(query)
       .map(({refIndex, score}) => ({
-        item: items[refIndex],
+        item: items[indexes[refIndex]],
         score: SCORES.fuzzy + score,
       }));
   }
@@ -66,7 +82,11 @@ export function createTitleSearch(items) {
     const exactMatches = findExactMatches(query);
     const isFuzzy =
       exactMatches.length === 0 && query.length >= MIN_FUZZY_QUERY_LENGTH;
-    return (isFuzzy ? findFuzzyMatches(query) : exactMatches)
+    return (
+      isFuzzy
+        ? findFuzzyMatches(query.slice(0, MAX_FUZZY_QUERY_LENGTH))
+        : exactMatches
+    )
       .sort((left, right) => left.score - right.score)
       .slice(0, limit);
   };
