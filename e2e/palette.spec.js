@@ -51,6 +51,18 @@ test('an action runs', async ({page, app}) => {
   await expect(getSheet(page)).toHaveAccessibleName('New character');
 });
 
+for (const [query, expectedName] of [
+  ['import', /^Import/],
+  ['export book', /^Export/],
+  ['as zip', /^Export/],
+]) {
+  test(`“${query}” opens its sheet`, async ({page, app}) => {
+    await openSaga({page, app});
+    await runFromPalette(page, query);
+    await expect(getSheet(page)).toHaveAccessibleName(expectedName);
+  });
+}
+
 test('a query with no matching title can search the text', async ({
   page,
   app,

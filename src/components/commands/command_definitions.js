@@ -8,6 +8,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Download from 'lucide-react-native/icons/download';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Heading from 'lucide-react-native/icons/heading';
@@ -80,6 +81,7 @@ export const COMMAND_GROUPS = {
     defineCommand('newBook', BookPlus),
     defineCommand('newProject', Plus),
     defineCommand('importProject', Download),
+    defineCommand('exportBook', FileOutput),
     defineCommand('exportProject', Share),
   ],
   formatting: [

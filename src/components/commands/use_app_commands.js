@@ -6,6 +6,8 @@ import {
   TAB_ROOT_NAMES,
 } from '../navigation';
 import {useStore} from '../store_context';
+import {useExportFlow} from '../transfer/use_export_flow';
+import {useImportFlow} from '../transfer/use_import_flow';
 import {useGlobalCommands} from './use_commands';
 
 const THEMES_BY_COMMAND_ID = {
@@ -45,7 +47,7 @@ function createNavigationHandlers(store, hasProject) {
     createRouteHandler('searchAllBooks', 'Search', hasProject),
     createRouteHandler('showSmartLists', 'SmartLists', hasProject),
     createRouteHandler('showRelationshipMap', 'RelationshipMap', hasProject),
-    createRouteHandler('showRecentlyDeleted', 'RecentlyDeleted', hasProject),
+    createRouteHandler('showRecentlyDeleted', 'RecentlyDeleted'),
     createRouteHandler('showShortcuts', 'Shortcuts'),
     createRouteHandler('showExtensions', 'Extensions'),
   ];
@@ -64,6 +66,8 @@ export function useAppCommands() {
   const store = useStore();
   const {commands} = store;
   const flows = useCreateFlows();
+  const {openImport} = useImportFlow();
+  const {openExport} = useExportFlow();
   const hasProject = () => store.project?.isAvailable === true;
   const hasBook = () => hasProject() && Boolean(store.project.currentBook);
   const getCurrentScene = () =>
@@ -98,6 +102,17 @@ export function useAppCommands() {
     {id: 'newChapter', run: createChapter, isAvailable: hasBook},
     {id: 'newBook', run: () => flows.createBook(), isAvailable: hasProject},
     {id: 'newProject', run: () => flows.createProject()},
+    {id: 'importProject', run: () => openImport()},
+    {
+      id: 'exportBook',
+      run: () => openExport({bookId: getCurrentScene()?.book.id}),
+      isAvailable: hasBook,
+    },
+    {
+      id: 'exportProject',
+      run: () => openExport({format: 'zip'}),
+      isAvailable: hasProject,
+    },
     ...createNavigationHandlers(store, hasProject),
     ...createThemeHandlers(store),
   ]);

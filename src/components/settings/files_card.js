@@ -7,9 +7,12 @@ import {ActivityIndicator} from 'react-native';
 import {useTheme} from '../../theme';
 import {Card} from '../cells/card';
 import {Row} from '../cells/row';
+import {joinDetails} from '../formatting';
 import {navigateTo} from '../navigation';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
+import {formatLastExported} from '../transfer/last_exported';
+import {useExportFlow} from '../transfer/use_export_flow';
 import {useRunAction} from '../use_run_action';
 import {MessageSheet} from './message_sheet';
 
@@ -53,7 +56,8 @@ function RescanRow() {
 /** The rows about extensions and the project's files. */
 export const FilesCard = observer(function FilesCardView() {
   const {t} = useTranslation();
-  const {extensions} = useStore();
+  const {extensions, project} = useStore();
+  const {openExport} = useExportFlow();
   const sheets = useSheets();
 
   function showFileLocations() {
@@ -78,6 +82,15 @@ export const FilesCard = observer(function FilesCardView() {
         hasChevron
         onPress={showFileLocations}
       />
+      {project?.isAvailable && (
+        <Row
+          title={t('export.openProject')}
+          titleVariant="body"
+          subtitle={joinDetails(project.name, formatLastExported(project))}
+          hasChevron
+          onPress={() => openExport({format: 'zip'})}
+        />
+      )}
       <RescanRow />
     </Card>
   );
