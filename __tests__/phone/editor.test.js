@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {installSampleSeries} from '../../dev/sample';
 import {
+  findByLabel,
   findByRole,
   findByText,
   pressControl,
@@ -22,12 +23,14 @@ test('a scene opened for reading raises no keyboard', async () => {
   expect(screen.getByLabelText(PAGE_LABEL)).toHaveProp('autoFocus', false);
 });
 
-test("the native input's change reaches the status bar", async () => {
+test('a footnote written in its sheet appears in the list', async () => {
   await openFirstScene();
-  fireEvent(screen.getByLabelText(PAGE_LABEL), 'change', {
-    nativeEvent: {text: 'Only three words', selection: {start: 16, end: 16}},
-  });
-  expect(await findByText(/^3 words · 1 min/)).toBeOnTheScreen();
+  await pressControl('button', 'Add footnote');
+  fireEvent.changeText(await findByLabel('Footnote'), 'By the ferry.');
+  await pressControl('button', 'Add');
+  await pressControl('button', 'Scene menu');
+  await pressControl('button', 'Footnotes');
+  expect(await findByText('1. By the ferry.')).toBeOnTheScreen();
 });
 
 test('focus mode keeps the same native input', async () => {

@@ -11,6 +11,7 @@ import {
 } from '../support/editor';
 import {
   getButton,
+  getSheet,
   goBack,
   pressSheetButton,
   submitPrompt,
@@ -77,7 +78,7 @@ test('closing the palette returns to the caret', async ({page, app}) => {
   await openDock({page, app}, 'Cold tea.\n');
   await getPage(page).click();
   await getButton(page, 'Command palette').click();
-  await expect(getPage(page)).not.toBeFocused();
+  await expect(getSheet(page).getByRole('searchbox')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(getPage(page)).toBeFocused();
 });

@@ -2,6 +2,7 @@ import {expect, test} from '../support/base';
 import {
   addComment,
   DOCK_PATH,
+  expectFileText,
   expectParagraphs,
   getPage,
   openDock,
@@ -24,9 +25,11 @@ test('cut text keeps its italics and footnote in another scene', async ({
   await typeAtEnd(getPage(page, 'Bell'), ' ');
   await page.keyboard.press('Control+v');
 
-  await expect
-    .poll(() => app.readFile(DOCK_PATH.replace('dock', 'bell')))
-    .toContain('The tide went out. It is *never*[^1] late.\n\n[^1]: Once.');
+  await expectFileText(
+    app,
+    DOCK_PATH.replace('dock', 'bell'),
+    'The tide went out. It is *never*[^1] late.\n\n[^1]: Once.',
+  );
 });
 
 test('a moved sentence takes its comment along', async ({page, app}) => {

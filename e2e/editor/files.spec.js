@@ -3,6 +3,7 @@ import {
   buildDockFile,
   DOCK_PATH,
   expectDockBody,
+  expectFileText,
   expectParagraphs,
   getPage,
   openDock,
@@ -57,7 +58,7 @@ test('a scene whose file disappears can be restored and edited', async ({
   await getButton(page, 'Restore the newest version').click();
 
   await typeAtEnd(getPage(page), 'es');
-  await expect.poll(() => app.readFile(DOCK_PATH)).toContain('Ashes');
+  await expectFileText(app, DOCK_PATH, 'Ashes');
 });
 
 test('a scene deleted from another tab can be restored', async ({

@@ -1,6 +1,7 @@
 import {expect, test} from '../support/base';
 import {
   expectDockBody,
+  expectFileText,
   expectParagraphs,
   getPage,
   openDock,
@@ -29,9 +30,11 @@ test('the status bar and toolbar follow the active pane', async ({
   await selectText(getPage(page, 'Lamp'), 'tide');
   await expect(page.getByText('4 words · 1 min')).toBeVisible();
   await getButton(page, 'Bold').click();
-  await expect
-    .poll(() => app.readFile(`${SAGA_DIRECTORY}/books/flood/tower/lamp.md`))
-    .toContain('The **tide** went out.');
+  await expectFileText(
+    app,
+    `${SAGA_DIRECTORY}/books/flood/tower/lamp.md`,
+    'The **tide** went out.',
+  );
 });
 
 test('the same scene in both panes is one text with both edits', async ({

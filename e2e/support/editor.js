@@ -2,6 +2,8 @@ import {expect} from './base';
 import {getButton, getRow, getSheet, pressSheetButton} from './manuscript';
 import {openSagaManuscript, SAGA_DIRECTORY} from './saga';
 
+const SAVE_TIMEOUT_MS = 10_000;
+
 /** The file of the scene that `openDock` opens. */
 export const DOCK_PATH = `${SAGA_DIRECTORY}/books/ebb/harbour/dock.md`;
 
@@ -93,11 +95,19 @@ export async function waitUntilSaved(page) {
   ).toBeVisible();
 }
 
-/** Waits until Dock's file has the Markdown `expectedBody`. */
+/** Waits until the file at `path` contains `expectedText`. */
+export async function expectFileText(app, path, expectedText) {
+  // The file is briefly absent during a save, and `poll` would not retry that.
+  await expect(async () => {
+    expect(await app.readFile(path)).toContain(expectedText);
+  }).toPass({timeout: SAVE_TIMEOUT_MS});
+}
+
+/** Waits until Dock's file has exactly the Markdown `expectedBody`. */
 export async function expectDockBody(app, expectedBody) {
-  await expect
-    .poll(() => app.readFile(DOCK_PATH))
-    .toBe(buildDockFile(expectedBody));
+  const expectedText = buildDockFile(expectedBody);
+  await expectFileText(app, DOCK_PATH, expectedText);
+  expect(await app.readFile(DOCK_PATH)).toBe(expectedText);
 }
 
 /** Chooses a style from the toolbar's paragraph menu. */
