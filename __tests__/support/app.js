@@ -1,5 +1,8 @@
 import {createMemoryServices} from '../../dev/stand_ins/memory_services';
+import {typeAtEnd} from '../../dev/stand_ins/typing';
 import {createRootStore} from '../../src/stores/RootStore';
+
+export {typeAtEnd};
 
 const startedStores = [];
 
@@ -61,19 +64,6 @@ export async function createTestProject(sceneBodies = {}) {
     chapter: manuscript.getChapter(chapterId),
     scenes: manuscript.scenes,
   };
-}
-
-/** Types `text` at the end of `document`, one character at a time. */
-export function typeAtEnd({buffer}, text) {
-  for (const character of text) {
-    const oldLength = buffer.text.length;
-    buffer.setSelection({start: oldLength, end: oldLength});
-    const offset = oldLength + character.length;
-    buffer.handleTextChange({
-      text: buffer.text + character,
-      selection: {start: offset, end: offset},
-    });
-  }
 }
 
 /** Opens a scene, types `text` at its end, and resolves to the document. */

@@ -2,9 +2,6 @@ import {action, computed, makeObservable, observableRef} from 'mobx';
 import {EditorBuffer} from '../editor/EditorBuffer';
 import {Autosave} from './Autosave';
 
-// With the u flag, this range matches only a surrogate that has no partner.
-const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
-
 /**
  * An editor buffer with autosave. It belongs to the project, so unsaved text
  * and undo history outlive a screen. A subclass defines `save()` and `title`.
@@ -52,10 +49,9 @@ export class TextDocument {
     this.autosave.flush();
   }
 
-  /** Returns `{markdown, comments}`, in a form that UTF-8 can encode. */
+  /** Returns `{markdown, comments}`. */
   getContent() {
-    const {markdown, comments} = this.buffer.serialize();
-    return {markdown: markdown.replace(LONE_SURROGATE, '\uFFFD'), comments};
+    return this.buffer.serialize();
   }
 
   handleEdit() {

@@ -167,9 +167,13 @@ export class SceneFiles {
     const knownHeader = file?.text ? null : this.knownHeaders.get(id);
     const base = file?.text ? file : splitFrontMatter(knownHeader ?? '');
     const {headerId} = readSceneFields(base.values, entry.filePath);
+    const hasLostHeader =
+      !file?.text &&
+      !knownHeader &&
+      (file?.text === undefined || entry.warningCode === 'emptied');
     const header = updateFrontMatter(base, {
       ...(headerId !== id && {id}),
-      ...(file?.text || knownHeader ? fields : getSceneFields(entry)),
+      ...(hasLostHeader ? getSceneFields(entry) : fields),
     });
     if (header === null && fields) {
       this.reportUnsavedFields(id);
