@@ -160,6 +160,17 @@ export const states = [
     ({page}) => getButton(page, 'Details').waitFor(),
     `---\nid: dock\ntitle: Dock\ntags: [tide\n---\n${BODY}`,
   ),
+  defineState(
+    'long_scene',
+    ({page}) => page.getByText(/^1\d,\d+ words ·/).waitFor(),
+    buildDockFile(`${BODY.split('\n')[0]}\n\n`.repeat(325)),
+  ),
+  defineState('notes', async ({page, input}) => {
+    await placeCaretAfter(input, 'Ilse');
+    await page.getByRole('button', {name: /Ilse Marrow/}).click();
+    await page.getByRole('button', {name: /Write notes/}).click();
+    await getPage(page).waitFor();
+  }),
   defineState('emptied', async ({page, app, input}) => {
     await typeAtEnd(input, '.');
     await waitUntilSaved(page);

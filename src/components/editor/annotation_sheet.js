@@ -8,6 +8,7 @@ import {FormField} from '../forms/form_field';
 import {Sheet, SheetButtons} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {Quotation} from './quotation';
+import {useEditorLayout} from './use_editor_layout';
 
 /**
  * The form of a comment or footnote; `kind` is its key in the strings. Without
@@ -27,6 +28,7 @@ export function AnnotationSheet({
 }) {
   const {t} = useTranslation();
   const {notices} = useStore();
+  const {isCramped} = useEditorLayout();
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isEmpty = text.trim() === '';
@@ -76,7 +78,7 @@ export function AnnotationSheet({
           />
         </SheetButtons>
       }>
-      {Boolean(quote) && <Quotation text={quote} />}
+      {Boolean(quote) && !isCramped && <Quotation text={quote} />}
       <FormField
         accessibilityLabel={t(`editor.${kind}.label`)}
         placeholder={t(`editor.${kind}.placeholder`)}

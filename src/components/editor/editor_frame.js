@@ -25,7 +25,7 @@ export const EditorFrame = observer(function EditorFrame({
   header,
   children,
 }) {
-  const {isWide, isHeaderHidden} = useEditorLayout(session.isSplit);
+  const {isWide, isCramped} = useEditorLayout(session.isSplit);
   const {isFocusMode, isFindOpen, canEdit} = session;
   const isScreenFocused = useIsFocused();
   const exitFocusMode = () => session.setFocusMode(false);
@@ -42,7 +42,7 @@ export const EditorFrame = observer(function EditorFrame({
     if (isFocusMode) {
       return <FocusEdge onPress={exitFocusMode} />;
     }
-    return isHeaderHidden ? null : header;
+    return isCramped ? null : header;
   }
 
   function renderBottomBars() {
@@ -59,7 +59,7 @@ export const EditorFrame = observer(function EditorFrame({
       return null;
     }
     const status = <CaretStatus session={session} />;
-    const headerActionIds = isHeaderHidden ? ['undo', 'redo'] : [];
+    const headerActionIds = isCramped ? ['undo', 'redo'] : [];
     return (
       <>
         {!isWide && <StatusStrip>{status}</StatusStrip>}

@@ -13,6 +13,7 @@ import {IconButton} from '../controls/icon_button';
 import {ThemedTextInput} from '../forms/themed_text_input';
 import {useStore} from '../store_context';
 import {useDismissHandler} from '../use_dismiss_handler';
+import {BottomBar} from './bottom_bar';
 
 function Field({label, detail, ...inputProps}) {
   const styles = useStyles();
@@ -72,7 +73,7 @@ export const FindBar = observer(function FindBar({buffer, isWide, onClose}) {
     />
   );
   return (
-    <View style={[styles.bar, isWide && styles.wideBar]}>
+    <BottomBar style={[styles.bar, isWide && styles.wideBar]}>
       <View style={rowStyle}>
         <Field
           role="searchbox"
@@ -123,7 +124,7 @@ export const FindBar = observer(function FindBar({buffer, isWide, onClose}) {
         />
         {isWide && closeButton}
       </View>
-    </View>
+    </BottomBar>
   );
 });
 
@@ -133,9 +134,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.xs,
     gap: SPACING.xs,
-    borderTopWidth: SIZES.border,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
   },
   wideBar: {flexDirection: 'row'},
   row: {flexDirection: 'row', alignItems: 'center'},

@@ -1,13 +1,26 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import Scissors from 'lucide-react-native/icons/scissors';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 
+import {splitWords} from '../../editor/word_count';
 import {useInThisSceneSheet} from '../codex/in_this_scene_sheet';
+import {useCreateEntity} from '../codex/use_create_entity';
 import {IconButton} from '../controls/icon_button';
 import {useCreateFlows} from '../manuscript/use_create_flows';
 import {formatSceneLocation} from '../manuscript/node_labels';
 import {useSheets} from '../sheets/sheet_context';
+import {useDivideFlow} from '../transfer/use_divide_flow';
+
+const MAX_NAME_WORD_COUNT = 5;
+
+/** Returns the selected text if it is short enough to be a name, or else ''. */
+function getSelectedName({text, selection}) {
+  const words = splitWords(text.slice(selection.start, selection.end));
+  return words.length <= MAX_NAME_WORD_COUNT ? words.join(' ') : '';
+}
 
 function toMenuAction({label, icon, run, isAvailable}, detail) {
   return {label, icon, detail, onPress: run, isDisabled: !isAvailable()};
@@ -19,6 +32,8 @@ export function SceneMenuButton({session, actions, scene}) {
   const sheets = useSheets();
   const {createScene} = useCreateFlows();
   const showInThisScene = useInThisSceneSheet();
+  const createEntity = useCreateEntity();
+  const divideScene = useDivideFlow();
 
   function formatItemCount(kind, items = []) {
     const count = items.length;
@@ -33,10 +48,17 @@ export function SceneMenuButton({session, actions, scene}) {
 
   function showMenu() {
     const {buffer} = session;
+    const name = buffer ? getSelectedName(buffer) : '';
     sheets.showMenu({
       title: scene.title,
       subtitle: formatSceneLocation(scene),
       actions: [
+        name !== '' && {
+          label: t('editor.actions.addToCodex'),
+          detail: name,
+          icon: UserPlus,
+          onPress: () => createEntity(undefined, {name, shouldOpen: false}),
+        },
         toMenuAction(actions.find),
         toMenuAction(
           actions.showComments,
@@ -60,6 +82,12 @@ export function SceneMenuButton({session, actions, scene}) {
           label: t('editor.actions.newScene'),
           icon: FilePlus,
           onPress: createNextScene,
+        },
+        {
+          label: t('divide.title'),
+          icon: Scissors,
+          isDisabled: !session.canEdit,
+          onPress: () => divideScene(scene.id),
         },
       ],
     });

@@ -9,7 +9,7 @@ import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
 import {useRunAction} from '../use_run_action';
 import {Page} from './page';
-import {SceneWarningBanner} from './scene_warning_banner';
+import {SceneBanner} from './scene_banner';
 
 /** The state of a scene that was deleted, or whose file disappeared. */
 const AbsentScene = observer(function AbsentScene({sceneId, rescanAction}) {
@@ -84,7 +84,9 @@ export const ScenePage = observer(function ScenePage({session, pane}) {
   }
   return (
     <>
-      {!session.isFocusMode && <SceneWarningBanner scene={scene} />}
+      {!session.isFocusMode && (
+        <SceneBanner scene={scene} document={pane.document} />
+      )}
       <Page
         session={session}
         pane={pane}

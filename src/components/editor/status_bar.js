@@ -9,8 +9,6 @@ import {SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {formatCount, joinDetails} from '../formatting';
 
-const STRIP_HEIGHT = 32;
-
 function countSelectedWords({text, selection}) {
   return countWords(text.slice(selection.start, selection.end));
 }
@@ -43,10 +41,7 @@ export const Statistics = observer(function Statistics({buffer}) {
   );
 });
 
-/**
- * The line under the page. It is as tall as a touch target and overlaps the
- * page's bottom margin, so a chip can replace the figures without moving the text.
- */
+/** The line under the page. A chip fits it, so showing one never moves the text. */
 export function StatusStrip({children}) {
   return <View style={styles.strip}>{children}</View>;
 }
@@ -54,12 +49,12 @@ export function StatusStrip({children}) {
 const styles = StyleSheet.create({
   strip: {
     minHeight: SIZES.touchTarget,
-    marginTop: STRIP_HEIGHT - SIZES.touchTarget,
+    marginTop: -SPACING.xs,
     paddingHorizontal: SPACING.lg,
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  text: {paddingVertical: SPACING.sm, fontVariant: ['tabular-nums']},
+  text: {fontVariant: ['tabular-nums']},
 });

@@ -7,6 +7,7 @@ import {IconButton} from '../controls/icon_button';
 import {useServices} from '../store_context';
 import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {ActionButton} from './action_button';
+import {BottomBar} from './bottom_bar';
 import {StyleMenu} from './style_menu';
 
 /**
@@ -19,7 +20,7 @@ export function Toolbar({session, styleActions, actions, status}) {
   const {softKeyboard} = useServices();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <ScrollView
         horizontal
         role="toolbar"
@@ -43,7 +44,7 @@ export function Toolbar({session, styleActions, actions, status}) {
           />
         </View>
       )}
-    </View>
+    </BottomBar>
   );
 }
 
@@ -51,9 +52,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderTopWidth: SIZES.border,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
   },
   spread: {flexGrow: 1, justifyContent: 'space-evenly'},
   packed: {paddingHorizontal: SPACING.sm},

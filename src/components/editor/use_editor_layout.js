@@ -10,7 +10,7 @@ const MIN_HEIGHT_FOR_HEADER = {singleRow: 500, stacked: 760};
  * Returns how the editor fits the window:
  *
  * - `isWide`: panes sit side by side, and the bottom bars share one row.
- * - `isHeaderHidden`: the header gives its height to the page while typing.
+ * - `isCramped`: the keyboard leaves room only for essentials, so no header.
  * - `isActivePaneEnlarged`: stacked panes share the space above the keyboard.
  */
 export function useEditorLayout(isSplit = false) {
@@ -21,7 +21,7 @@ export function useEditorLayout(isSplit = false) {
   const minHeight = MIN_HEIGHT_FOR_HEADER[isStacked ? 'stacked' : 'singleRow'];
   return {
     isWide,
-    isHeaderHidden: isKeyboardVisible && height < minHeight,
+    isCramped: isKeyboardVisible && height < minHeight,
     isActivePaneEnlarged: isKeyboardVisible && isStacked,
   };
 }

@@ -7,17 +7,16 @@ import {SPACING} from '../../theme';
 import {Banner} from '../feedback/banner';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
+import {LongSceneBanner} from '../transfer/long_scene_banner';
 import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {useRunAction} from '../use_run_action';
 import {WarningSheet} from '../warnings/warning_sheet';
 
 /**
- * The warning of an editable scene. An emptied file offers its newest snapshot;
- * any other warning is not urgent, and yields its space to the keyboard.
+ * The banner above an editable scene. An emptied file offers its newest snapshot.
+ * Other warnings, and the offer to divide, yield their space to the keyboard.
  */
-export const SceneWarningBanner = observer(function SceneWarningBanner({
-  scene,
-}) {
+export const SceneBanner = observer(function SceneBanner({scene, document}) {
   const {t} = useTranslation();
   const {history} = useStore().project;
   const sheets = useSheets();
@@ -40,8 +39,11 @@ export const SceneWarningBanner = observer(function SceneWarningBanner({
       />
     );
   }
-  if (!warning || isKeyboardVisible) {
+  if (isKeyboardVisible || !document) {
     return null;
+  }
+  if (!warning) {
+    return <LongSceneBanner document={document} style={styles.banner} />;
   }
   return (
     <Banner
