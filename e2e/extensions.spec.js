@@ -86,7 +86,7 @@ test('Overused words counts the words of the book', async ({page, app}) => {
   await runFromPalette(page, 'overused');
   await expect(
     getSheet(page).getByRole('group', {
-      name: 'Word: tide, Uses: 4, Per 1,000: 250',
+      name: 'Word: tide, Uses: 4, Per 10,000: 2,500',
     }),
   ).toBeVisible();
 });

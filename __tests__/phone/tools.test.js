@@ -114,5 +114,5 @@ test('an extension shows its table', async () => {
   await pressControl('tab', 'Settings');
   await pressControl('button', /^Extensions/);
   await pressControl('button', 'Overused words in this book');
-  expect(await findByText('Per 1,000')).toBeTruthy();
+  expect(await findByText('Per 10,000')).toBeTruthy();
 });

@@ -173,8 +173,8 @@ describe('the built-in extensions', () => {
     project.world.addEntity('character', 'Tam Reddle');
     const {rows} = await runCommand(store, 'Overused words in this book');
     expect(rows).toEqual([
-      ['bell', 4, 200],
-      ['tide', 3, 150],
+      ['bell', 4, 2000],
+      ['tide', 3, 1500],
     ]);
   });
 
@@ -182,7 +182,7 @@ describe('the built-in extensions', () => {
     const {rows} = await runCommand(store, 'Overused words in this scene', {
       sceneId: scenes[1].id,
     });
-    expect(rows).toEqual([['bell', 4, 500]]);
+    expect(rows).toEqual([['bell', 4, 5000]]);
   });
 
   test('share the words among points of view', async () => {

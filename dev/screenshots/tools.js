@@ -124,7 +124,7 @@ export const states = [
     },
   },
   createResultState('result_table', 'by point of view', 'Scenes'),
-  createResultState('result_long_table', 'overused', 'Per 1,000'),
+  createResultState('result_long_table', 'overused', 'Per 10,000'),
   createResultState(
     'result_list',
     'try it',

@@ -13,7 +13,7 @@ import {useStore} from '../store_context';
 import {useManuscriptStyles} from '../text/manuscript_styles';
 
 // Fixed, so that the sheet does not move as the sample grows.
-const PAGE_HEIGHT = 200;
+const PAGE_HEIGHT = 168;
 
 /** Changes the page's text size, over a sample set as the editor sets it. */
 export const TextSizeSheet = observer(function TextSizeSheetView() {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getPunctuationPreset} from '../../editor/punctuation_presets';
 import {WPM_RANGE} from '../../stores/SettingsStore';
+import {AppText} from '../app_text';
 import {Card} from '../cells/card';
 import {Row} from '../cells/row';
 import {SwitchRow} from '../cells/switch_row';
@@ -23,6 +24,8 @@ export const WritingCard = observer(function WritingCardView() {
   const {t} = useTranslation();
   const {settings, services} = useStore();
   const sheets = useSheets();
+  const preset = getPunctuationPreset(settings.punctuationPreset);
+  const [openingQuote, closingQuote] = preset.primaryQuotes;
 
   async function pickPunctuation() {
     const code = await sheets.open(PunctuationSheet, {
@@ -64,7 +67,12 @@ export const WritingCard = observer(function WritingCardView() {
     <Card>
       <Row
         title={t('settings.punctuation.title')}
-        value={getPunctuationPreset(settings.punctuationPreset).name}
+        value={preset.name}
+        trailing={
+          <AppText aria-hidden variant="excerpt" color="textSecondary">
+            {t('settings.punctuation.sample', {openingQuote, closingQuote})}
+          </AppText>
+        }
         hasChevron
         onPress={pickPunctuation}
       />

@@ -1,7 +1,7 @@
 import {ExtensionFailure} from './limits';
 import {checkStringLength} from './size_guard';
 
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['-][\p{L}\p{M}\p{N}]+)*/gu;
+const WORD_PATTERN = /[\p{L}\p{M}\p{Nd}]+(?:['-][\p{L}\p{M}\p{Nd}]+)*/gu;
 
 // One call of these can outlast the timeout or fill the memory.
 const REFUSED_FUNCTION_NAMES = [
