@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -39,8 +39,14 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
   const image = useEntityImage(entity);
   const [chosenAnchorId, setAnchorId] = useState(sceneId);
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollRef = useRef(null);
   const anchorId = timeline.getAnchor(chosenAnchorId)?.id ?? null;
   useMentionRefresh();
+
+  function showState(newAnchorId) {
+    setAnchorId(newAnchorId);
+    scrollRef.current.scrollTo({y: 0});
+  }
 
   async function editChange(change) {
     const savedAnchorId = await sheets.open(ChangeSheet, {
@@ -75,6 +81,7 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
   return (
     <Screen header={header}>
       <ScreenScrollView
+        ref={scrollRef}
         scrollEventThrottle={32}
         onScroll={({nativeEvent}) =>
           setIsScrolled(nativeEvent.contentOffset.y > HEADING_HEIGHT)
@@ -89,7 +96,7 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
         <ChangesSection
           entity={entity}
           anchorId={anchorId}
-          onSelect={setAnchorId}
+          onSelect={showState}
           onEdit={editChange}
         />
         <RelationshipsSection entity={entity} anchorId={anchorId} />

@@ -3,6 +3,7 @@ import {Entity} from './Entity';
 import {EntityAppearances} from './EntityAppearances';
 import {EntityType} from './EntityType';
 import {EntityTypes} from './EntityTypes';
+import {RelationshipMap} from './RelationshipMap';
 
 /** This feature's screens, by route name. */
 export const codexRoutes = {
@@ -11,4 +12,5 @@ export const codexRoutes = {
   EntityAppearances,
   EntityType,
   EntityTypes,
+  RelationshipMap,
 };

@@ -4,6 +4,8 @@ import {calendarSchema} from './plan';
 
 const fieldValues = v.nullish(v.record(v.string(), v.unknown()), () => ({}));
 
+const coordinate = v.pipe(v.number(), v.finite());
+
 const entityTypeSchema = v.looseObject({
   id,
   name: v.string(),
@@ -25,7 +27,14 @@ export const worldSchema = v.looseObject({
   calendar: nullOr(calendarSchema),
   roleInverses: listOf(v.looseObject({role: v.string(), inverse: v.string()})),
   mapPositions: v.nullish(
-    v.record(v.string(), v.looseObject({x: v.number(), y: v.number()})),
+    v.record(
+      v.string(),
+      v.looseObject({
+        x: coordinate,
+        y: coordinate,
+        isProvisional: v.optional(v.boolean()),
+      }),
+    ),
     () => ({}),
   ),
 });

@@ -13,6 +13,7 @@ import {i18n} from '../../locales';
 import {EntitySearch, foldAccents} from './EntitySearch';
 import {EntityTimeline} from './EntityTimeline';
 import {EntityTypes} from './EntityTypes';
+import {MapPositions} from './MapPositions';
 import {MentionIndex} from './MentionIndex';
 import {Relationships} from './Relationships';
 
@@ -43,6 +44,7 @@ export class WorldStore {
     this.relationships = new Relationships(project);
     this.mentions = new MentionIndex(project);
     this.search = new EntitySearch(this);
+    this.map = new MapPositions(this);
     makeObservable(this, {entities: computed, groups: computed});
   }
 

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.md,
   },
-  label: {width: '28%', maxWidth: 140},
+  label: {width: '28%', minWidth: 90, maxWidth: 140},
   value: {flex: 1, gap: SPACING.xxs},
   inline: {
     flexDirection: 'row',

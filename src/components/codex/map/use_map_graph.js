@@ -1,0 +1,51 @@
+import {useEffect, useMemo} from 'react';
+
+import {buildEdges, filterGraph} from '../../../domain/world/map_graph';
+import {useStore} from '../../store_context';
+import {formatRole} from '../world_labels';
+
+/**
+ * Returns the `{nodes, edges}` that pass `filters`, or null while entities still
+ * lack a position, which it then has laid out. Call it in an observer.
+ */
+export function useMapGraph(filters, selectedId) {
+  const {world} = useStore().project;
+  const {groups} = world;
+  const {pairs} = world.relationships;
+  const {isComplete, positionsById} = world.map;
+
+  useEffect(() => {
+    if (isComplete) {
+      return undefined;
+    }
+    // The timer lets the screen appear first.
+    const timer = setTimeout(() => world.map.complete());
+    return () => clearTimeout(timer);
+  }, [isComplete, world]);
+
+  const graph = useMemo(() => {
+    const items = groups.flatMap(({type, entities}) =>
+      entities.map(entity => ({
+        id: entity.id,
+        name: entity.name,
+        typeId: type.id,
+        entity,
+      })),
+    );
+    return filterGraph(items, pairs, filters);
+  }, [groups, pairs, filters]);
+  const nodes = useMemo(
+    () =>
+      graph.entities.map(item => ({...positionsById.get(item.id), ...item})),
+    [graph, positionsById],
+  );
+  const edges = useMemo(
+    () =>
+      buildEdges(graph.pairs, selectedId).map(edge => ({
+        ...edge,
+        label: edge.roles.map(formatRole).join(', '),
+      })),
+    [graph, selectedId],
+  );
+  return isComplete ? {nodes, edges} : null;
+}
