@@ -90,7 +90,7 @@ export async function describeProject(projectFs, rootPath) {
     name: data.name,
     color: data.color,
     rootPath,
-    bookCount: summary?.bookCount ?? data.bookIds.length,
+    bookCount: data.bookIds.length || (summary?.bookCount ?? 0),
     wordCount: summary?.wordCount ?? null,
     editedAt: summary?.editedAt ?? Date.parse(data.createdAt),
     errorCode,

@@ -3,7 +3,6 @@ import {AppError} from '../domain/app_error';
 import {hasNewerFormat} from '../storage/project_library';
 import {PROJECT_FILE} from '../storage/project_layout';
 import {createBlankEntry} from '../storage/scene_entry';
-import {readSceneIndex} from '../storage/scene_index';
 import {SceneScanner} from '../storage/scene_scanner';
 import {processInBatches} from '../utils/batches';
 import {applySceneChanges} from './manuscript/scene_changes';
@@ -19,11 +18,10 @@ export class ProjectScanner {
 
   /** Builds the tree from the books and the index. Returns whether the index was complete. */
   async loadTree() {
-    const {queue, directory, manuscript} = this.project;
+    const {queue, sceneIndex, manuscript} = this.project;
     return queue.run(async () => {
-      const indexedEntries = await readSceneIndex(directory);
+      const indexedEntries = await sceneIndex.load();
       await this.loadStructure(indexedEntries);
-      this.project.indexedEntries = [...indexedEntries.values()];
       return (
         manuscript.scenes.length > 0 &&
         manuscript.scenes.every(scene => indexedEntries.has(scene.id))
@@ -54,7 +52,7 @@ export class ProjectScanner {
     await documents.reloadChangedDocuments();
     await queue.flush();
     await trash.purgeExpiredItems();
-    await this.project.saveIndex();
+    await this.project.sceneIndex.save();
     return {...counts, records: structureChangeCount + recordChangeCount};
   }
 
@@ -97,7 +95,7 @@ export class ProjectScanner {
 
   /** Gives each scene of the tree an entry, and sets aside entries that lost their book. */
   assignEntries(earlierEntries) {
-    const {manuscript, sceneFiles, detachedEntries} = this.project;
+    const {manuscript, sceneFiles, sceneIndex} = this.project;
     for (const {id, data} of manuscript.scenes) {
       if (!sceneFiles.entries.has(id)) {
         const entry = earlierEntries.get(id) ?? createBlankEntry(data.filePath);
@@ -109,7 +107,9 @@ export class ProjectScanner {
       }
       earlierEntries.delete(id);
     }
-    earlierEntries.forEach((entry, id) => detachedEntries.set(id, entry));
+    earlierEntries.forEach((entry, id) =>
+      sceneIndex.detachedEntries.set(id, entry),
+    );
   }
 
   async loadCollections() {

@@ -17,7 +17,6 @@ import {
   findFreeProjectPath,
 } from '../storage/project_library';
 import {recoverProject} from '../storage/project_recovery';
-import {writeSceneIndex} from '../storage/scene_index';
 import {
   projectSchema,
   sceneCommentsSchema,
@@ -34,6 +33,7 @@ import {SceneTexts} from './documents/SceneTexts';
 import {BookRecords} from './manuscript/BookRecords';
 import {ManuscriptStore} from './manuscript/ManuscriptStore';
 import {SceneFiles} from './manuscript/SceneFiles';
+import {SceneIndex} from './manuscript/SceneIndex';
 import {PlanStore} from './plan/PlanStore';
 import {listProjectWarnings} from './project_warnings';
 import {ProjectImages} from './ProjectImages';
@@ -51,9 +51,6 @@ export class ProjectStore {
   /** The failure of the last attempt to save, or null. */
   saveError = null;
   selectedBookId = null;
-  /** Scene id → entry, for known scenes that no book lists; the next scan places them. */
-  detachedEntries = new Map();
-  indexedEntries = [];
 
   /** `description` is a row of the project list. Nothing is read yet. */
   constructor(root, description) {
@@ -68,6 +65,7 @@ export class ProjectStore {
     );
     this.createRecords(description);
     this.sceneFiles = new SceneFiles(this);
+    this.sceneIndex = new SceneIndex(this);
     this.bookRecords = new BookRecords(this);
     this.manuscript = new ManuscriptStore(this);
     this.trash = new TrashStore(this);
@@ -180,37 +178,13 @@ export class ProjectStore {
   async flush() {
     this.documents.leaveAll();
     await this.queue.flush();
-    await this.saveIndex();
+    await this.sceneIndex.save();
   }
 
   /** Resolves once the scan that follows opening, and every queued write, has run. */
   async waitUntilIdle() {
     await this.scanner.lastScan;
     await this.queue.flush();
-  }
-
-  saveIndex() {
-    return this.queue.run(async () => {
-      const {scenes} = this.manuscript;
-      const isCurrent =
-        scenes.length === this.indexedEntries.length &&
-        scenes.every(
-          (scene, index) => scene.entry === this.indexedEntries[index],
-        );
-      const canSave = this.isLoaded && !this.queue.hasJobs;
-      if (
-        canSave &&
-        !(isCurrent && scenes.length > 0) &&
-        (await this.directory.checkAvailable())
-      ) {
-        this.indexedEntries = scenes.map(scene => scene.entry);
-        const entries = [
-          ...this.detachedEntries,
-          ...scenes.map(scene => [scene.id, scene.entry]),
-        ];
-        await writeSceneIndex(this.directory, entries, this.summary);
-      }
-    });
   }
 
   /** Finishes interrupted writes. Call it inside the write queue. */

@@ -11,8 +11,8 @@ import {
 } from './trash_items';
 
 /** Returns id → entry for each scene whose file a scan may find, strongest claim last. */
-function getKnownEntries({manuscript, trash, detachedEntries}) {
-  const knownEntries = new Map(detachedEntries);
+function getKnownEntries({manuscript, trash, sceneIndex}) {
+  const knownEntries = new Map(sceneIndex.detachedEntries);
   for (const {isMissing, scenes} of trash.records.values) {
     for (const {id, ...summary} of scenes) {
       knownEntries.delete(id);
@@ -140,6 +140,6 @@ export function applySceneChanges(project, files) {
   addToUnsorted(project, addedIds);
   counts.missing = removeMissingScenes(project, missingIds, knownEntries);
   bookRecords.saveScenePaths();
-  project.detachedEntries.clear();
+  project.sceneIndex.detachedEntries.clear();
   return {...counts, added: addedIds.length, returned: returnedItems.length};
 }

@@ -53,5 +53,5 @@ export async function purgeTrashItem(project, item) {
     trash.records.remove(item.id);
   });
   await queue.flush();
-  await project.saveIndex();
+  await project.sceneIndex.save();
 }
