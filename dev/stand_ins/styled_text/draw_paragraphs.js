@@ -1,4 +1,5 @@
 import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
+import {findTextEdit} from '../../../src/editor/text_edits';
 
 /** Converts the text styles that a nested Text supports on the phone to CSS. */
 export function toCss(style) {
@@ -29,6 +30,28 @@ function fillElement({element, paragraph, isLast, getRunStyle, gap}) {
   if (/(?:^|\n)$/.test(paragraph.text)) {
     element.append(document.createElement('br'));
   }
+}
+
+/** Returns true if two entries differ in the text of their runs alone. */
+function hasSameShape(previous, entry) {
+  const describeShape = ({paragraph: {style, runs, text}}) =>
+    JSON.stringify([style, runs.map(run => run.styles), text.endsWith('\n')]);
+  return (
+    ['isLast', 'getRunStyle', 'gap'].every(
+      key => previous[key] === entry[key],
+    ) && describeShape(previous) === describeShape(entry)
+  );
+}
+
+/** Edits text nodes in place, which lets the browser reuse most of the layout. */
+function updateText({element, paragraph}) {
+  paragraph.runs.forEach((run, index) => {
+    const textNode = element.children[index].firstChild;
+    if (textNode.data !== run.text) {
+      const {start, end, text} = findTextEdit(textNode.data, run.text);
+      textNode.replaceData(start, end - start, text);
+    }
+  });
 }
 
 /** Makes `nodes` the children of `root`, without moving those that are in order. */
@@ -65,8 +88,13 @@ export function drawParagraphs(root, drawn, {paragraphs, getRunStyle, gap}) {
       getRunStyle,
       gap,
     };
-    if (Object.keys(entry).some(key => entry[key] !== previous?.[key])) {
-      fillElement(entry);
+    if (
+      !previous ||
+      Object.keys(entry).some(key => entry[key] !== previous[key])
+    ) {
+      const redraw =
+        previous && hasSameShape(previous, entry) ? updateText : fillElement;
+      redraw(entry);
     }
     nextDrawn.set(paragraph.key, entry);
     return entry.isLast ? [entry.element] : [entry.element, entry.separator];

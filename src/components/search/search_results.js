@@ -1,11 +1,9 @@
 import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {createExcerpt} from '../../editor/text_search';
-import {createThemedStyles, FONTS, SIZES, SPACING} from '../../theme';
-import {AppText} from '../app_text';
+import {SIZES, SPACING} from '../../theme';
 import {CardSegment} from '../cells/card';
 import {Row} from '../cells/row';
 import {SectionLabel} from '../cells/section_label';
@@ -15,6 +13,7 @@ import {ScreenList} from '../layout/screen_content';
 import {formatSceneLocation} from '../manuscript/node_labels';
 import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
+import {MatchExcerpt} from '../text/match_excerpt';
 import {createSearchRows} from './search_rows';
 
 const SceneRow = observer(function SceneRow({sceneId, matchCount}) {
@@ -30,18 +29,12 @@ const SceneRow = observer(function SceneRow({sceneId, matchCount}) {
 });
 
 function MatchRow({sceneId, text, match}) {
-  const styles = useStyles();
-  const excerpt = createExcerpt(text, match);
   return (
     <Touchable
       feedback="fill"
       style={styles.excerpt}
       onPress={() => navigateTo('Editor', {sceneId, selection: match})}>
-      <AppText variant="excerpt" numberOfLines={2}>
-        {excerpt.before}
-        <Text style={styles.match}>{excerpt.match}</Text>
-        {excerpt.after}
-      </AppText>
+      <MatchExcerpt text={text} match={match} />
     </Touchable>
   );
 }
@@ -49,7 +42,6 @@ function MatchRow({sceneId, text, match}) {
 /** The `results` of a text search over scenes, as one card of excerpts a scene. */
 export function SearchResults({results}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const [expandedIds, setExpandedIds] = useState([]);
   const rows = useMemo(
     () => createSearchRows(results, expandedIds),
@@ -101,17 +93,12 @@ export function SearchResults({results}) {
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   excerpt: {
     minHeight: SIZES.row,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     justifyContent: 'center',
   },
-  match: {
-    fontFamily: FONTS.serifBold,
-    color: colors.accent,
-    backgroundColor: colors.accentBackground,
-  },
   lastSegment: {marginBottom: SPACING.md},
-}));
+});
