@@ -7,10 +7,12 @@ import {
 } from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
+
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {ChoiceField, DragHandle, ReorderableList} from '../../src/components';
 import {ErrorBoundary} from '../../src/components/feedback/error_boundary';
+import {SheetFrame} from '../../src/components/sheets/sheet_frame';
 import {SheetHost} from '../../src/components/sheets/sheet_host';
 import {StoreContext} from '../../src/components/store_context';
 import {i18n} from '../../src/locales';
@@ -31,6 +33,14 @@ function renderWithStore(store, element) {
 // FlashList finishes loading in the frame after it mounts.
 function waitForListLoad() {
   return act(() => new Promise(requestAnimationFrame));
+}
+
+// A closing sheet has a timer, which must not outlive the test.
+function waitForSheetsToUnmount() {
+  return waitFor(
+    () => expect(screen.UNSAFE_queryAllByType(SheetFrame).length).toBe(0),
+    {timeout: 15_000},
+  );
 }
 
 function pressButton(name) {
@@ -103,9 +113,7 @@ test("a choice field reports the value chosen in the system's picker", async () 
       nativeEvent: {newValue: '1', newIndex: 1},
     });
     await pressButton('Done');
-    await waitFor(() =>
-      expect(screen.UNSAFE_queryByType('RNCPicker')).toBeNull(),
-    );
+    await waitForSheetsToUnmount();
   } else {
     fireEvent(screen.getByLabelText('Day'), 'select', {
       nativeEvent: {position: 1},

@@ -12,7 +12,6 @@ import {
 } from '../../components/navigation';
 import {TabBar} from '../../components/tabs/tab_bar';
 import {useTheme} from '../../theme';
-import {ROUTES} from './routes';
 import {TabStack} from './TabStack';
 
 const Tab = createBottomTabNavigator();
@@ -48,7 +47,7 @@ export function Tabs() {
       theme={navigationTheme}
       documentTitle={DOCUMENT_TITLE}>
       <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-        {TAB_ROOT_NAMES.filter(rootName => ROUTES[rootName]).map(rootName => (
+        {TAB_ROOT_NAMES.map(rootName => (
           <Tab.Screen key={rootName} name={getTabName(rootName)}>
             {() => <TabStack rootName={rootName} />}
           </Tab.Screen>
