@@ -1,13 +1,14 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 
+import {PaletteButton} from '../commands/palette_button';
 import {joinDetails} from '../formatting';
 import {Header} from '../layout/header';
 import {ActionButton} from './action_button';
 
 /**
  * The bar above the page: `title`, then `location` and whether the text is
- * saved. Undo and Redo come before `children`, the other buttons.
+ * saved. Undo, Redo and the palette come before `children`, further buttons.
  */
 export const EditorHeader = observer(function EditorHeader({
   session,
@@ -29,6 +30,7 @@ export const EditorHeader = observer(function EditorHeader({
       )}>
       <ActionButton action={actions.undo} />
       <ActionButton action={actions.redo} />
+      <PaletteButton />
       {children}
     </Header>
   );

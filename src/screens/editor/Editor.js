@@ -3,12 +3,10 @@ import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {formatOrdinal, ProjectGate, useStore} from '../../components';
-import {PaletteButton} from '../../components/commands/palette_button';
+import {ProjectGate, useStore} from '../../components';
 import {useCommands} from '../../components/commands/use_commands';
 import {EditorFrame} from '../../components/editor/editor_frame';
-import {EditorHeader} from '../../components/editor/editor_header';
-import {SceneMenuButton} from '../../components/editor/scene_menu_button';
+import {SceneHeader} from '../../components/editor/scene_header';
 import {ScenePanes} from '../../components/editor/scene_panes';
 import {useSceneActions} from '../../components/editor/use_scene_actions';
 import {createSceneSession} from '../../stores/editor/editor_sessions';
@@ -48,36 +46,21 @@ function useRouteSession(navigation, params) {
   return session;
 }
 
-function formatChapter(chapter) {
-  return chapter.isUnsorted
-    ? chapter.title
-    : formatOrdinal('chapter', chapter.number);
-}
-
 const SceneEditor = observer(function SceneEditor({navigation, params}) {
-  const {t} = useTranslation();
   const {manuscript} = useStore().project;
   const session = useRouteSession(navigation, params);
   const actions = useSceneActions(session);
   const scene = manuscript.getScene(session.activePane.documentId);
   useCommands(Object.values(actions), {sceneId: scene?.id});
 
-  const header = (
-    <EditorHeader
-      session={session}
-      actions={actions}
-      title={scene?.title ?? t('editor.states.goneTitle')}
-      location={scene && formatChapter(scene.chapter)}>
-      <PaletteButton />
-      <SceneMenuButton session={session} actions={actions} scene={scene} />
-    </EditorHeader>
-  );
   return (
     <EditorFrame
       session={session}
       actions={actions}
       toolbarActionIds={TOOLBAR_ACTION_IDS}
-      header={header}>
+      header={
+        <SceneHeader session={session} actions={actions} scene={scene} />
+      }>
       <ScenePanes session={session} />
     </EditorFrame>
   );

@@ -10,7 +10,6 @@ import {
   useSheets,
   useStore,
 } from '../../components';
-import {PaletteButton} from '../../components/commands/palette_button';
 import {useCommands} from '../../components/commands/use_commands';
 import {EditorFrame} from '../../components/editor/editor_frame';
 import {EditorHeader} from '../../components/editor/editor_header';
@@ -44,9 +43,8 @@ const NotesEditor = observer(function NotesEditor({entityId}) {
       session={session}
       actions={actions}
       title={entity?.name ?? t('editor.notes.title')}
-      location={entity && t('editor.notes.title')}>
-      <PaletteButton />
-    </EditorHeader>
+      location={entity && t('editor.notes.title')}
+    />
   );
   return (
     <EditorFrame
