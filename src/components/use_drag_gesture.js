@@ -7,6 +7,15 @@ const MIN_DRAG_DISTANCE = 4;
 // A list may recycle the view mid-drag, so only page coordinates are meaningful.
 const getPoint = ({absoluteX, absoluteY}) => ({x: absoluteX, y: absoluteY});
 
+// The callbacks run on the JavaScript thread. The worklets plugin would turn
+// them into worklets if this object were written inside usePanGesture's call.
+function createPanConfig(callbacks, isVerticalOnly) {
+  const activation = isVerticalOnly
+    ? {activeOffsetY: [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE]}
+    : {minDistance: MIN_DRAG_DISTANCE};
+  return {disableReanimated: true, ...activation, ...callbacks};
+}
+
 /**
  * Makes a button draggable. Returns `gesture` for its GestureDetector, and
  * `handlePress`, which calls `onPress` unless the touch was a drag.
@@ -23,12 +32,7 @@ export function useDragGesture({startDrag, onPress, isVerticalOnly = false}) {
     stateRef.current.drag = null;
   }
 
-  const panConfig = {
-    disableReanimated: true,
-    minDistance: isVerticalOnly ? undefined : MIN_DRAG_DISTANCE,
-    activeOffsetY: isVerticalOnly
-      ? [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE]
-      : undefined,
+  const callbacks = {
     onBegin: event => {
       stateRef.current = {
         origin: getPoint(event),
@@ -43,7 +47,7 @@ export function useDragGesture({startDrag, onPress, isVerticalOnly = false}) {
     onUpdate: event => stateRef.current.drag?.move(getPoint(event)),
     onDeactivate: ({canceled}) => endDrag(!canceled),
   };
-  const gesture = usePanGesture(panConfig);
+  const gesture = usePanGesture(createPanConfig(callbacks, isVerticalOnly));
 
   useEffect(() => () => endDrag(false), []);
 

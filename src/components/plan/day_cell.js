@@ -17,7 +17,7 @@ export const DayCell = memo(function DayCell({
   day,
   label,
   weekDayName,
-  dotColors = [],
+  dotColors,
   isSelected,
   isDropTarget,
   onPress,
@@ -50,11 +50,13 @@ export const DayCell = memo(function DayCell({
         numberOfLines={1}>
         {day}
       </AppText>
-      <View style={styles.dots}>
-        {dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
-          <Dot key={index} color={color} size={DOT_SIZE} />
-        ))}
-      </View>
+      {dotColors && (
+        <View style={styles.dots}>
+          {dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
+            <Dot key={index} color={color} size={DOT_SIZE} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -63,13 +65,17 @@ const useStyles = createThemedStyles(({colors}) => ({
   cell: {
     flex: 1,
     minHeight: SIZES.row,
-    paddingVertical: SPACING.xs,
-    gap: SPACING.xxs,
+    paddingVertical: DOT_SIZE + SPACING.xs,
     borderRadius: RADII.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
   selected: {backgroundColor: colors.accentBackground},
   dropTarget: {backgroundColor: colors.accent},
-  dots: {height: DOT_SIZE, flexDirection: 'row', gap: SPACING.xxs},
+  dots: {
+    position: 'absolute',
+    bottom: SPACING.xs,
+    flexDirection: 'row',
+    gap: SPACING.xxs,
+  },
 }));
