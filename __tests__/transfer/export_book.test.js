@@ -147,6 +147,12 @@ describe('DOCX', () => {
     expect(style).toMatch(/w:line="480".*w:firstLine="720"/);
   });
 
+  test('lines with no blank line between them are paragraphs', async () => {
+    const parts = await convertToDocx({A: 'Ash.\nBirch.'});
+    const texts = listParagraphTexts(parts['word/document.xml']);
+    expect(texts.slice(-2)).toEqual(['Ash.', 'Birch.']);
+  });
+
   test('italics are real', async () => {
     const parts = await convertToDocx({A: 'Is *never* late.'});
     expect(parts['word/document.xml']).toMatch(/<w:i\/>(<[^>]*>)+never</);

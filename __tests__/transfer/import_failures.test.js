@@ -119,13 +119,13 @@ describe('refusals', () => {
     expect(task.error.code).toBe('importTooLarge');
   });
 
-  test('an entry that is shorter than it declares fails the import', async () => {
-    const session = await chooseZip(
-      await startApp(),
-      declareSize(createZip(FILES), 50),
-    );
+  test('an entry with an altered byte fails the import by name', async () => {
+    const zip = Buffer.from(createZip(FILES, {level: 0}));
+    zip.write('P', zip.indexOf('Birch'));
+    const session = await chooseZip(await startApp(), new Uint8Array(zip));
     await expect(finishImport(session)).rejects.toMatchObject({
-      code: 'zipUnreadable',
+      code: 'zipEntryDamaged',
+      params: {path: 'x/b.md'},
     });
   });
 

@@ -56,13 +56,30 @@ function createRuns(runs, footnotes) {
   });
 }
 
-function createParagraph({style, runs}, footnotes) {
-  return style === 'sceneBreak'
-    ? new Paragraph({style: STYLE.centered, text: SCENE_BREAK_MARK})
-    : new Paragraph({
+function splitLines(runs) {
+  const lines = [[]];
+  for (const run of runs) {
+    if (run.text === '\n') {
+      lines.push([]);
+    } else {
+      lines[lines.length - 1].push(run);
+    }
+  }
+  return lines;
+}
+
+// Each line is a paragraph, because many writers put no blank line between two.
+function createParagraphs({style, runs}, footnotes) {
+  if (style === 'sceneBreak') {
+    return [new Paragraph({style: STYLE.centered, text: SCENE_BREAK_MARK})];
+  }
+  return splitLines(runs).map(
+    line =>
+      new Paragraph({
         style: STYLE[style],
-        children: createRuns(runs, footnotes),
-      });
+        children: createRuns(line, footnotes),
+      }),
+  );
 }
 
 function createChapter({title, bodies}, footnotes) {
@@ -76,7 +93,10 @@ function createChapter({title, bodies}, footnotes) {
     pageBreakBefore: true,
     children: createRuns(titleRuns, footnotes),
   });
-  return [heading, ...blocks.map(block => createParagraph(block, footnotes))];
+  return [
+    heading,
+    ...blocks.flatMap(block => createParagraphs(block, footnotes)),
+  ];
 }
 
 function createTitlePage(title, page, {authorName, byline, wordCountLabel}) {

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import {strFromU8, unzipSync} from 'fflate';
 import {AppError} from '../../domain/app_error';
 import {decodeUtf8} from '../../utils/encoding';
@@ -5,6 +6,7 @@ import {getFileStem, joinPath} from '../paths';
 import {catchUnreadable} from './directory_source';
 import {MAX_ZIP_BYTES, MEGABYTE} from './limits';
 import {runInStagingDirectory} from './staging';
+import {readChecksums} from './zip_checksums';
 
 // Only fflate's synchronous functions run on Hermes; the others need a Worker.
 // Each call reads the whole central directory, so one call inflates a batch.
@@ -89,6 +91,7 @@ export async function openZipSource(projectFs, pickedFile) {
     files: listFiles(zipBytes),
     async copyFiles(copies, onCopied) {
       copies.forEach(({file}) => assertFitsInMemory(file.size));
+      const checksums = readChecksums(zipBytes);
       for (const batch of createBatches(copies)) {
         const indices = new Set(batch.map(({file}) => file.index));
         const contents = readEntries(zipBytes, (_, index) =>
@@ -96,8 +99,8 @@ export async function openZipSource(projectFs, pickedFile) {
         );
         for (const {file, destinationPath} of batch) {
           const bytes = contents[file.entryName];
-          if (bytes.length !== file.size) {
-            throw new AppError('zipUnreadable');
+          if (CRC32.buf(bytes) !== checksums[file.index]) {
+            throw new AppError('zipEntryDamaged', {path: file.path});
           }
           await projectFs.writeBytes(destinationPath, bytes);
           await onCopied?.();
