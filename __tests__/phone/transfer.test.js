@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
+import {screen, waitFor} from '@testing-library/react-native';
 import {NativeModules, Platform} from 'react-native';
 import {createTemporaryDirectory} from '../api/support/temporary_directory';
 import {findByText, pressControl, renderPhoneApp} from './support/phone_app';
@@ -18,9 +19,13 @@ function installDocumentProvider() {
   });
   FileAccess.stat.mockImplementation(async uri => describePath(toPath(uri)));
   FileAccess.statDir.mockImplementation(async uri =>
-    fs.readdirSync(toPath(uri)).map(name => describePath(path.join(toPath(uri), name))),
+    fs
+      .readdirSync(toPath(uri))
+      .map(name => describePath(path.join(toPath(uri), name))),
   );
-  FileAccess.cp.mockImplementation(async (uri, filePath) => fs.copyFileSync(toPath(uri), filePath));
+  FileAccess.cp.mockImplementation(async (uri, filePath) =>
+    fs.copyFileSync(toPath(uri), filePath),
+  );
   return filePath => describePath(filePath).path;
 }
 
@@ -29,13 +34,27 @@ async function importDraft(body) {
   const directoryPath = path.join(createTemporaryDirectory(), 'Draft #2');
   fs.mkdirSync(path.join(directoryPath, 'Harbour'), {recursive: true});
   fs.writeFileSync(path.join(directoryPath, 'Harbour', '100% #1.md'), body);
-  const uri = Platform.OS === 'ios' ? pathToFileURL(directoryPath).href : installDocumentProvider()(directoryPath);
+  const uri =
+    Platform.OS === 'ios'
+      ? pathToFileURL(directoryPath).href
+      : installDocumentProvider()(directoryPath);
   RNDocumentPicker.pickDirectory.mockResolvedValue({uri});
   await renderPhoneApp();
   await pressControl('button', 'Import a project folder');
   await pressControl('button', 'Choose a folder');
   await findByText('Project name');
   await pressControl('button', 'Import');
+}
+
+// A closing sheet has a timer, which would outlive the test.
+function waitUntilSheetCloses() {
+  return waitFor(
+    () =>
+      expect(
+        screen.queryByLabelText('Close', {includeHiddenElements: true}),
+      ).toBeNull(),
+    {timeout: 15_000},
+  );
 }
 
 test('a picked directory is imported', async () => {
@@ -45,8 +64,11 @@ test('a picked directory is imported', async () => {
 
 test('an exported book reaches the save dialog', async () => {
   let savedText;
-  RNDocumentPicker.saveDocument.mockResolvedValue({uri: 'content://saved'});
-  RNDocumentPicker.writeDocuments.mockImplementation(async ({sourceUris: [uri]}) => {
+  const {saveDocument, writeDocuments} = RNDocumentPicker;
+  writeDocuments.mockResolvedValue([{error: null}]);
+  // The native call that receives the source differs by platform.
+  const receiveSource = Platform.OS === 'ios' ? writeDocuments : saveDocument;
+  receiveSource.mockImplementation(async ({sourceUris: [uri]}) => {
     savedText = fs.readFileSync(fileURLToPath(uri), 'utf8');
     return [{uri, error: null}];
   });
@@ -56,5 +78,6 @@ test('an exported book reaches the save dialog', async () => {
   await pressControl('tab', 'Markdown');
   await pressControl('button', 'Export');
   await findByText('Exported Draft 2.md');
+  await waitUntilSheetCloses();
   expect(savedText).toBe('# Draft \\#2\n\n## Harbour\n\nDusk.\n');
 });

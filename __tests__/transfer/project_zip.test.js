@@ -138,7 +138,7 @@ describe('importing a project', () => {
 
   test('a directory around one project imports that project', async () => {
     const {plan} = await chooseDirectory(await startApp(), {
-      'Saga/books/a/book.json': '{}',
+      'Backups/Saga/books/a/book.json': '{}',
       'notes.md': 'A.',
     });
     expect(plan).toMatchObject({

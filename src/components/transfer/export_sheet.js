@@ -1,11 +1,14 @@
+import Clock from 'lucide-react-native/icons/clock';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../app_text';
+import {Card} from '../cells/card';
+import {Row} from '../cells/row';
 import {Button} from '../controls/button';
 import {SegmentedControl} from '../controls/segmented_control';
 import {FormField} from '../forms/form_field';
@@ -36,6 +39,7 @@ export const ExportSheet = observer(function ExportSheet({
     authorName: savedAuthorName,
   });
   const [authorError, setAuthorError] = useState(null);
+  const authorInputRef = useRef(null);
   const {format, bookId, chapterIds, authorName} = choices;
   const book = project.manuscript.getBook(bookId);
   const chapters = book ? session.listChapters(book, chapterIds) : [];
@@ -53,6 +57,7 @@ export const ExportSheet = observer(function ExportSheet({
     const error = format === 'docx' ? validateName(authorName) : null;
     setAuthorError(error);
     if (error) {
+      authorInputRef.current.focus();
       return;
     }
     const fileName = await (isZip
@@ -104,6 +109,7 @@ export const ExportSheet = observer(function ExportSheet({
       />
       {format === 'docx' && hasChapters && (
         <FormField
+          ref={authorInputRef}
           label={t('export.authorName')}
           hint={t('export.authorHint')}
           value={authorName}
@@ -122,9 +128,15 @@ export const ExportSheet = observer(function ExportSheet({
         />
       )}
       {(isZip || !hasChapters) && (
-        <AppText color="textSecondary">
-          {isZip ? formatLastExported(project) : t('export.nothingToExport')}
-        </AppText>
+        <Card>
+          <Row
+            icon={isZip ? Clock : Info}
+            iconColor="textSecondary"
+            title={
+              isZip ? formatLastExported(project) : t('export.nothingToExport')
+            }
+          />
+        </Card>
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import Files from 'lucide-react-native/icons/files';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../controls/button';
@@ -28,6 +28,7 @@ export const ImportReviewSheet = observer(function ImportReviewSheet({
   const {t} = useTranslation();
   const {project} = useStore();
   const [nameError, setNameError] = useState(null);
+  const nameInputRef = useRef(null);
   const {plan, canImportAsBook} = session;
   const isProject = plan.kind === 'project';
   const isBook = canImportAsBook && choices.prefersBook;
@@ -36,7 +37,9 @@ export const ImportReviewSheet = observer(function ImportReviewSheet({
   function submit() {
     const error = validateName(name);
     setNameError(error);
-    if (!error) {
+    if (error) {
+      nameInputRef.current.focus();
+    } else {
       session.copy({name, isBook});
     }
   }
@@ -70,6 +73,7 @@ export const ImportReviewSheet = observer(function ImportReviewSheet({
         </FieldFrame>
       )}
       <FormField
+        ref={nameInputRef}
         label={t(isBook ? 'import.bookTitle' : 'import.projectName')}
         hint={isBook && t('import.bookHint', {name: project.name})}
         value={name}

@@ -1,52 +1,72 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
+import {SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Card} from '../cells/card';
 import {Row} from '../cells/row';
+import {Button} from '../controls/button';
 import {formatNumber} from '../formatting';
 import {FieldFrame} from '../forms/field_frame';
 
-const MAX_PATH_COUNT = 5;
+const INITIAL_PATH_COUNT = 5;
+const PAGE_PATH_COUNT = 100;
+
+function ReasonRow({reason, paths}) {
+  const {t} = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_PATH_COUNT);
+  const hiddenCount = paths.length - visibleCount;
+  return (
+    <Row
+      title={t(`import.skipReasons.${reason}`)}
+      titleVariant="bodyMedium"
+      value={formatNumber(paths.length)}
+      style={styles.row}>
+      {paths.slice(0, visibleCount).map(path => (
+        <AppText
+          key={path}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle">
+          {path}
+        </AppText>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          isCompact
+          label={t('import.showMore', {
+            count: Math.min(hiddenCount, PAGE_PATH_COUNT),
+          })}
+          onPress={() => setVisibleCount(visibleCount + PAGE_PATH_COUNT)}
+          style={styles.moreButton}
+        />
+      )}
+    </Row>
+  );
+}
 
 /** Lists `files`, each `{path, reason}`, by reason. Renders nothing for none. */
 export function SkippedFiles({label, files}) {
-  const {t} = useTranslation();
   const reasons = [...new Set(files.map(file => file.reason))];
-
-  function renderReason(reason) {
-    const paths = files
-      .filter(file => file.reason === reason)
-      .map(file => file.path);
-    const hiddenCount = paths.length - MAX_PATH_COUNT;
-    const lines = paths.slice(0, MAX_PATH_COUNT);
-    if (hiddenCount > 0) {
-      lines.push(t('import.more', {count: hiddenCount}));
-    }
-    return (
-      <Row
-        key={reason}
-        title={t(`import.skipReasons.${reason}`)}
-        titleVariant="bodyMedium"
-        value={formatNumber(paths.length)}>
-        {lines.map(line => (
-          <AppText
-            key={line}
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            ellipsizeMode="middle">
-            {line}
-          </AppText>
-        ))}
-      </Row>
-    );
-  }
-
+  const listPaths = reason =>
+    files.filter(file => file.reason === reason).map(file => file.path);
   return (
     files.length > 0 && (
       <FieldFrame label={label}>
-        <Card>{reasons.map(renderReason)}</Card>
+        <Card>
+          {reasons.map(reason => (
+            <ReasonRow key={reason} reason={reason} paths={listPaths(reason)} />
+          ))}
+        </Card>
       </FieldFrame>
     )
   );
 }
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
+  moreButton: {alignSelf: 'flex-start', marginLeft: -SPACING.xs},
+});

@@ -6,7 +6,6 @@ import {planRoutes} from '../plan/routes';
 import {projectsRoutes} from '../projects/routes';
 import {searchRoutes} from '../search/routes';
 import {settingsRoutes} from '../settings/routes';
-import {transferRoutes} from '../transfer/routes';
 
 /** Every screen component, by route name. */
 export const ROUTES = {
@@ -18,5 +17,4 @@ export const ROUTES = {
   ...codexRoutes,
   ...planRoutes,
   ...settingsRoutes,
-  ...transferRoutes,
 };

@@ -14,7 +14,7 @@ import {
 } from '../project_layout';
 import {MAX_IMPORT_BYTES, MAX_IMPORT_SCENE_COUNT} from './limits';
 import {createPathAllocator, findExclusion} from './portable_paths';
-import {findProject} from './project_detection';
+import {findProject, isInProject} from './project_detection';
 
 const BOOK_PREFIX = /^books\/[^/]+\//;
 
@@ -120,7 +120,7 @@ export async function planImport(projectFs, source) {
     project?.rootPath ??
     (source.isZip ? findEnclosingDirectory(visibleFiles) : '');
   const getProjectSkipReason = ({path}) =>
-    rootPath && !isInsideDirectory(path, rootPath) ? 'outsideProject' : null;
+    isInProject(path, project) ? null : 'outsideProject';
   const getSkipReason = project ? getProjectSkipReason : getMarkdownSkipReason;
   const files = visibleFiles.filter(file => {
     const reason = getSkipReason(file);
@@ -146,7 +146,7 @@ export async function planImport(projectFs, source) {
   return {
     source,
     kind: project ? 'project' : 'markdown',
-    name: String(project?.data?.name ?? (rootPath || source.name)),
+    name: String(project?.data?.name ?? (getFileName(rootPath) || source.name)),
     projectData: project?.data ?? null,
     items: createItems(files, rootPath),
     sceneCount: scenePaths.length,

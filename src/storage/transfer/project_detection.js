@@ -1,14 +1,14 @@
 import {AppError} from '../../domain/app_error';
-import {joinPath} from '../paths';
+import {isInsideDirectory, joinPath} from '../paths';
 import {ProjectDirectory} from '../project_directory';
 import {MAX_SCENE_BYTES, PROJECT_FILE} from '../project_layout';
 import {hasNewerFormat} from '../project_library';
 import {parseJson} from '../record_text';
 import {runInStagingDirectory} from './staging';
 
-// A project is the source itself, or a directory directly inside it.
-const PROJECT_FILE_PATH = /^(?:([^/]+)\/)?project\.json$/;
-const BOOK_FILE_PATH = /^(?:([^/]+)\/)?books\/[^/]+\/book\.json$/;
+// The group is the project's directory within the source.
+const PROJECT_FILE_PATH = /^(?:(.+)\/)?project\.json$/;
+const BOOK_FILE_PATH = /^(?:(.+)\/)?books\/[^/]+\/book\.json$/;
 
 /** Returns a Map from the project root to the last file that matches `pathPattern`. */
 function indexByRootPath(files, pathPattern) {
@@ -31,6 +31,11 @@ async function readProjectText(projectFs, source, file) {
   });
 }
 
+/** Whether `path` of the source belongs to `project`, a result of findProject. */
+export function isInProject(path, {rootPath}) {
+  return rootPath === '' || isInsideDirectory(path, rootPath);
+}
+
 /**
  * Returns `{rootPath, data}` for the Deckle project among `files` of `source`,
  * or null. `data` is null if its project.json is missing or damaged. Another
@@ -40,9 +45,12 @@ export async function findProject(projectFs, source, files) {
   const projectFiles = indexByRootPath(files, PROJECT_FILE_PATH);
   const bookFiles = indexByRootPath(files, BOOK_FILE_PATH);
   const rootPaths = new Set([...projectFiles.keys(), ...bookFiles.keys()]);
-  const projects = [];
-  // Sorting puts the source itself first.
+  let project = null;
+  // Sorting puts a directory before those inside it.
   for (const rootPath of [...rootPaths].sort()) {
+    if (project && isInProject(rootPath, project)) {
+      continue;
+    }
     const file = projectFiles.get(rootPath);
     const text = await readProjectText(projectFs, source, file);
     if (hasNewerFormat(text)) {
@@ -51,14 +59,11 @@ export async function findProject(projectFs, source, files) {
     const value = parseJson(text);
     const data = value?.formatVersion ? value : null;
     if (data || bookFiles.has(rootPath)) {
-      projects.push({rootPath, data});
-    }
-    if (projects[0]?.rootPath === '') {
-      break;
-    }
-    if (projects.length > 1) {
-      throw new AppError('importSeveralProjects');
+      if (project) {
+        throw new AppError('importSeveralProjects');
+      }
+      project = {rootPath, data};
     }
   }
-  return projects[0] ?? null;
+  return project;
 }

@@ -1,2 +1,0 @@
-/** This feature's screens, by route name. */
-export const transferRoutes = {};
