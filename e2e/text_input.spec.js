@@ -76,8 +76,13 @@ test('a keystroke redraws one paragraph', async ({page, app}) => {
     .evaluateHandle(root => {
       const elements = new Set();
       new MutationObserver(records =>
-        records.forEach(record => elements.add(record.target)),
-      ).observe(root, {childList: true, subtree: true});
+        records.forEach(record =>
+          elements.add(
+            record.target.closest?.('p') ??
+              record.target.parentElement.closest('p'),
+          ),
+        ),
+      ).observe(root, {characterData: true, childList: true, subtree: true});
       return elements;
     });
   await page.keyboard.type('x');

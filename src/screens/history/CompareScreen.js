@@ -5,7 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {observer} from 'mobx-react';
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {
   AppText,
@@ -28,6 +28,9 @@ import {
 import {useAsyncValue} from '../../components/use_async_value';
 import {diffBodies} from '../../editor/diff/diff_bodies';
 
+// In a shorter window a footer would leave only a few lines for the text.
+const MIN_FOOTER_WINDOW_HEIGHT = 480;
+
 /** Without a readable scene there is nothing to compare, so the version is shown whole. */
 async function loadComparison(
   {history, manuscript, texts},
@@ -47,7 +50,7 @@ async function loadComparison(
   };
 }
 
-function RestoreFooter({hasCurrentText, onRestore}) {
+function RestoreButton({onRestore, ...buttonProps}) {
   const {t} = useTranslation();
   const runAction = useRunAction();
   const [isBusy, setIsBusy] = useState(false);
@@ -59,19 +62,13 @@ function RestoreFooter({hasCurrentText, onRestore}) {
   }
 
   return (
-    <>
-      <Button
-        icon={RotateCcw}
-        label={t('compare.restore')}
-        isBusy={isBusy}
-        onPress={handlePress}
-      />
-      <AppText variant="caption" color="textSecondary" style={styles.note}>
-        {t(
-          hasCurrentText ? 'compare.restoreNote' : 'compare.restoreMissingNote',
-        )}
-      </AppText>
-    </>
+    <Button
+      icon={RotateCcw}
+      label={t('compare.restore')}
+      isBusy={isBusy}
+      onPress={handlePress}
+      {...buttonProps}
+    />
   );
 }
 
@@ -80,6 +77,7 @@ const Comparison = observer(function Comparison({sceneId, snapshotId}) {
   const {project} = useStore();
   const {relabel, restore} = useSnapshotActions(sceneId);
   const viewRef = useRef(null);
+  const hasFooter = useWindowDimensions().height >= MIN_FOOTER_WINDOW_HEIGHT;
   const {value, error, retry} = useAsyncValue(
     useCallback(
       () => loadComparison(project, sceneId, snapshotId),
@@ -131,18 +129,27 @@ const Comparison = observer(function Comparison({sceneId, snapshotId}) {
           />
         </>
       )}
-    </Header>
-  );
-  return (
-    <Screen
-      background="page"
-      header={header}
-      footer={
-        <RestoreFooter
-          hasCurrentText={hasCurrentText}
+      {!hasFooter && (
+        <RestoreButton
+          variant="plain"
+          isCompact
           onRestore={() => restore(snapshot)}
         />
-      }>
+      )}
+    </Header>
+  );
+  const footer = (
+    <>
+      <RestoreButton onRestore={() => restore(snapshot)} />
+      <AppText variant="caption" color="textSecondary" style={styles.note}>
+        {t(
+          hasCurrentText ? 'compare.restoreNote' : 'compare.restoreMissingNote',
+        )}
+      </AppText>
+    </>
+  );
+  return (
+    <Screen background="page" header={header} footer={hasFooter && footer}>
       {hasCurrentText && <DiffSummary diff={diff} label={snapshot.label} />}
       <DiffView ref={viewRef} paragraphs={diff.paragraphs} />
     </Screen>
