@@ -5,6 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {clearTimers} from 'mobx-react';
 import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
 
@@ -71,6 +72,8 @@ describe('after a render error with unsaved text', () => {
   // React logs every error that a boundary catches.
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
   afterEach(() => console.error.mockRestore());
+  // MobX disposes the observers of an abandoned render on a timer.
+  afterEach(() => clearTimers());
 
   test('the text is saved', async () => {
     const {projectFs, scenes} = await renderBrokenScreen({

@@ -21,7 +21,7 @@ export function Banner({
   const backgroundColor = colors[`${tone}Background`];
   return (
     <View style={[styles.banner, {backgroundColor}, style]}>
-      {icon && <Icon icon={icon} color={tone} />}
+      {icon && <Icon icon={icon} size={SIZES.iconMedium} color={tone} />}
       <View
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
@@ -60,13 +60,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.sm,
   },
   texts: {flex: 1, paddingVertical: 10, gap: 1},
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '24%',
+    maxWidth: '32%',
     justifyContent: 'center',
   },
   actionLabel: {textAlign: 'center', textDecorationLine: 'underline'},

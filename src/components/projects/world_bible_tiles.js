@@ -15,8 +15,14 @@ import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
 
 const ICON_SIZE = 20;
+const MAX_COLUMN_COUNT = 4;
 
-const TypeTile = observer(function TypeTile({type}) {
+// Five tiles read better as three and two than as four and one.
+function getColumnCount(tileCount) {
+  return Math.ceil(tileCount / Math.ceil(tileCount / MAX_COLUMN_COUNT));
+}
+
+const TypeTile = observer(function TypeTile({type, columnCount}) {
   const {entities, isLoaded} = useStore().project;
   const name = getPluralName(type);
   const entityCount = entities.values.filter(
@@ -24,7 +30,7 @@ const TypeTile = observer(function TypeTile({type}) {
   ).length;
   const countText = isLoaded ? formatNumber(entityCount) : '…';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, {width: `${Math.floor(100 / columnCount)}%`}]}>
       <Card>
         <Touchable
           feedback="fill"
@@ -64,7 +70,11 @@ export const WorldBibleTiles = observer(function WorldBibleTiles() {
       />
       <View style={styles.grid}>
         {world.entityTypes.map(type => (
-          <TypeTile key={type.id} type={type} />
+          <TypeTile
+            key={type.id}
+            type={type}
+            columnCount={getColumnCount(world.entityTypes.length)}
+          />
         ))}
       </View>
     </>
@@ -73,7 +83,7 @@ export const WorldBibleTiles = observer(function WorldBibleTiles() {
 
 const styles = StyleSheet.create({
   grid: {margin: -SPACING.xs, flexDirection: 'row', flexWrap: 'wrap'},
-  cell: {width: '25%', padding: SPACING.xs},
+  cell: {flexGrow: 1, padding: SPACING.xs},
   tile: {
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xxs,
