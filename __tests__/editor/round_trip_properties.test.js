@@ -5,6 +5,7 @@ import {
   extractPlainText,
 } from '../../src/editor/plain_text';
 import {getBlockStyle, MARK_NAMES} from '../../src/editor/schema';
+import {createLayout} from '../../src/editor/text_layout';
 import {countWords, splitWords} from '../../src/editor/word_count';
 import {openEditor} from './support/editor_driver';
 
@@ -184,6 +185,19 @@ test('undoing every edit restores the original bytes', () => {
         buffer.undo();
       }
       expect(buffer.serialize()).toEqual({markdown, comments: []});
+    },
+  );
+});
+
+test('after mixed edits, the incremental layout equals a new one', () => {
+  assertProperty(
+    200,
+    markdownArbitrary,
+    operationsArbitrary,
+    (markdown, operations) => {
+      const {layout} = editRandomly(markdown, operations).buffer;
+      const {text, blockOffsets, wordCount} = createLayout(layout.doc);
+      expect(layout).toMatchObject({text, blockOffsets, wordCount});
     },
   );
 });
