@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {installSampleSeries} from '../../dev/sample';
 import {
   findByLabel,
@@ -9,6 +10,11 @@ import {
 } from './support/phone_app';
 
 const PAGE_LABEL = 'Text of The harbour at dawn';
+
+// React Native's Jest preset leaves this command out of its TextInput.
+beforeEach(() => {
+  TextInput.prototype.setSelection = jest.fn();
+});
 
 async function openFirstScene() {
   await renderPhoneApp(installSampleSeries);
@@ -25,6 +31,7 @@ test('a scene opened for reading raises no keyboard', async () => {
 
 test('a footnote written in its sheet appears in the list', async () => {
   await openFirstScene();
+  fireEvent(screen.getByLabelText(PAGE_LABEL), 'focus');
   await pressControl('button', 'Add footnote');
   fireEvent.changeText(await findByLabel('Footnote'), 'By the ferry.');
   await pressControl('button', 'Add');

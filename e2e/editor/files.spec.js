@@ -15,6 +15,7 @@ import {
   getRow,
   goBack,
   openTab,
+  openTabRoot,
   pressSheetButton,
   runMenuAction,
 } from '../support/manuscript';
@@ -110,4 +111,15 @@ test('a scene that fails to open can be tried again', async ({page, app}) => {
   await getButton(page, 'Try again').click();
 
   await expectParagraphs(getPage(page), ['Back.']);
+});
+
+test('deleting the project closes its editor', async ({page, app}) => {
+  await openDock({page, app}, 'Ash\n');
+  await typeAtEnd(getPage(page), 'es');
+  await openTabRoot(page, 'Projects');
+  await runMenuAction(page, 'Saga', 'Delete');
+  await pressSheetButton(page, 'Delete');
+  await openTab(page, 'Manuscript');
+  await expect(page.getByText('Start with a project')).toBeVisible();
+  expect(await app.listFiles(/^Projects\/Saga\//)).toEqual([]);
 });

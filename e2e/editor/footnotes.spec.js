@@ -60,3 +60,12 @@ test('undoing the deletion of a marker brings its text back', async ({
   await getButton(page, 'Undo').click();
   await expect(getButton(page, 'Footnote 1: Until spring.')).toBeVisible();
 });
+
+test('a scene that is only being read asks where the footnote belongs', async ({
+  page,
+  app,
+}) => {
+  await openDock({page, app}, BODY);
+  await getButton(page, 'Add footnote').click();
+  await expect(page.getByRole('status')).toContainText('Tap the text where');
+});

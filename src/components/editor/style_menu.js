@@ -18,10 +18,6 @@ export const StyleMenu = observer(function StyleMenu({session, actions}) {
   }
 
   const {format} = session.buffer;
-  function applyStyle(actionId) {
-    actions.find(({id}) => id === actionId).run();
-    session.requestFocus();
-  }
 
   return (
     <Menu
@@ -32,7 +28,7 @@ export const StyleMenu = observer(function StyleMenu({session, actions}) {
         title: label,
         isSelected: isActive(),
       }))}
-      onSelect={applyStyle}>
+      onSelect={actionId => actions.find(({id}) => id === actionId).run()}>
       <View style={styles.target}>
         <Icon
           icon={Pilcrow}

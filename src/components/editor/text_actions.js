@@ -31,20 +31,37 @@ export function defineActions(handlersById) {
 }
 
 /** Returns the actions that apply to any text, by command id. */
-export function createTextActions(session, sheets) {
+export function createTextActions({session, sheets, notices}) {
   const canEdit = () => session.canEdit;
+
+  // Formatting acts at the caret, which an unfocused input does not show.
+  const withCaret = applyFormat => () => {
+    applyFormat(session.buffer.format);
+    session.requestFocus();
+  };
+
+  function addFootnote() {
+    const {buffer, isWriting} = session;
+    const hasCaretPosition = isWriting || buffer.selection.end > 0;
+    if (hasCaretPosition) {
+      sheets.open(FootnoteSheet, {buffer});
+    } else {
+      notices.show({message: i18n.t('editor.footnote.noTarget')});
+    }
+  }
+
   const createMarkHandler = markName => ({
     isAvailable: canEdit,
     isActive: () =>
       canEdit() && session.buffer.format.activeMarks.includes(markName),
-    run: () => session.buffer.format.toggleMark(markName),
+    run: withCaret(format => format.toggleMark(markName)),
   });
   const styleHandlers = Object.entries(BLOCK_STYLE_BY_ID).map(([id, style]) => [
     id,
     {
       isAvailable: canEdit,
       isActive: () => canEdit() && session.buffer.format.blockStyle === style,
-      run: () => session.buffer.format.setBlockStyle(style),
+      run: withCaret(format => format.setBlockStyle(style)),
     },
   ]);
 
@@ -61,10 +78,7 @@ export function createTextActions(session, sheets) {
       isAvailable: () => canEdit() && session.buffer.canRedo,
       run: () => session.buffer.redo(),
     },
-    addFootnote: {
-      isAvailable: canEdit,
-      run: () => sheets.open(FootnoteSheet, {buffer: session.buffer}),
-    },
+    addFootnote: {isAvailable: canEdit, run: addFootnote},
     showFootnotes: {
       isAvailable: canEdit,
       run: () => sheets.open(FootnoteListSheet, {buffer: session.buffer}),

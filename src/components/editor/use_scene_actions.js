@@ -16,14 +16,15 @@ import {useEditorLayout} from './use_editor_layout';
 
 function createSceneActions({
   session,
-  store,
+  project,
+  notices,
   sheets,
   saveVersion,
   nodeActions,
   isWide,
 }) {
   const getScene = () =>
-    store.project.manuscript.getScene(session.activePane.documentId);
+    project.manuscript.getScene(session.activePane.documentId);
   const hasScene = () => Boolean(getScene());
   const canEdit = () => session.canEdit;
 
@@ -33,7 +34,7 @@ function createSceneActions({
     if (target) {
       sheets.open(NewCommentSheet, {buffer, target});
     } else {
-      store.notices.show({message: i18n.t('editor.comment.noTarget')});
+      notices.show({message: i18n.t('editor.comment.noTarget')});
     }
   }
 
@@ -44,7 +45,7 @@ function createSceneActions({
       );
       return;
     }
-    const sceneId = await pickScene(sheets, store.project, {
+    const sceneId = await pickScene(sheets, project, {
       title: i18n.t('editor.split.pickTitle'),
       currentSceneId: session.activePane.documentId,
     });
@@ -86,23 +87,24 @@ function createSceneActions({
 
 /** Returns the text actions, and those that need a scene, by command id. */
 export function useSceneActions(session) {
-  const store = useStore();
+  const {project, notices} = useStore();
   const sheets = useSheets();
   const saveVersion = useSaveVersion();
   const nodeActions = useNodeActions();
   const {isWide} = useEditorLayout();
   return useMemo(
     () => ({
-      ...createTextActions(session, sheets),
+      ...createTextActions({session, sheets, notices}),
       ...createSceneActions({
         session,
-        store,
+        project,
+        notices,
         sheets,
         saveVersion,
         nodeActions,
         isWide,
       }),
     }),
-    [isWide, nodeActions, saveVersion, session, sheets, store],
+    [isWide, nodeActions, notices, project, saveVersion, session, sheets],
   );
 }

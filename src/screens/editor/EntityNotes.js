@@ -28,12 +28,12 @@ const TOOLBAR_ACTION_IDS = [
 
 const NotesEditor = observer(function NotesEditor({entityId}) {
   const {t} = useTranslation();
-  const {project} = useStore();
+  const {project, notices} = useStore();
   const sheets = useSheets();
   const [session] = useState(() => createNotesSession(project, entityId));
   const actions = useMemo(
-    () => createTextActions(session, sheets),
-    [session, sheets],
+    () => createTextActions({session, sheets, notices}),
+    [notices, session, sheets],
   );
   const entity = project.entities.get(entityId);
   useCommands(Object.values(actions));
