@@ -17,7 +17,11 @@ import {
   listRowTitles,
   startDrag,
 } from './support/reorder';
-import {buildCharacterFile, openSagaManuscript} from './support/saga';
+import {
+  buildCharacterFile,
+  openSagaManuscript,
+  SAGA_DIRECTORY,
+} from './support/saga';
 
 const INITIAL_ORDER =
   'Morning Harbour Dock Bell Market Stall Evening Causeway Wreck';
@@ -122,14 +126,12 @@ test.describe('the tree', () => {
 
   test('a new order survives a restart', async ({page, app}) => {
     await runMenuAction(page, 'Evening', 'Move up');
-    await expect
-      .poll(
-        async () =>
-          JSON.parse(
-            await app.readFile(await app.waitForFile(/ebb\/book\.json/)),
-          ).acts[0].title,
-      )
-      .toBe('Evening');
+    await expect(async () => {
+      const {acts} = JSON.parse(
+        await app.readFile(`${SAGA_DIRECTORY}/books/ebb/book.json`),
+      );
+      expect(acts[0].title).toBe('Evening');
+    }).toPass();
     await app.restart();
     await openTab(page, 'Manuscript');
     await expectRowOrder(
@@ -195,13 +197,29 @@ test.describe('a long chapter', () => {
   });
 });
 
-test('"Move to…" searches a long list of chapters', async ({page, app}) => {
+test.describe('"Move to…" with many chapters', () => {
   const chapters = Object.fromEntries(
     Array.from({length: 80}, (_, index) => [`C${index}`, [`S${index}`]]),
   );
-  await openSagaManuscript({page, app}, {books: {Ebb: {Morning: chapters}}});
-  await runMenuAction(page, 'S0', 'Move to…');
-  await getSheet(page).getByRole('searchbox').fill('c77');
-  await getSheet(page).getByRole('radio').click();
-  await expect(page.getByRole('status')).toHaveText('Moved to 78. C77');
+  test.beforeEach(({page, app}) =>
+    openSagaManuscript(
+      {page, app},
+      {books: {Ebb: {Morning: chapters}, Flood: {Night: {Tower: ['Lamp']}}}},
+    ),
+  );
+
+  test('can be searched', async ({page}) => {
+    await runMenuAction(page, 'S0', 'Move to…');
+    await getSheet(page).getByRole('searchbox').fill('c77');
+    await getSheet(page).getByRole('radio').click();
+    await expect(page.getByRole('status')).toHaveText('Moved to 78. C77');
+  });
+
+  test('opens at the current chapter', async ({page}) => {
+    await switchBook(page, 'Flood');
+    await runMenuAction(page, 'Lamp', 'Move to…');
+    await expect(
+      getSheet(page).getByRole('radio', {checked: true}),
+    ).toBeInViewport();
+  });
 });

@@ -1,4 +1,5 @@
 import {expect, test} from './support/base';
+import {DOCK_PATH} from './support/editor';
 import {
   getButton,
   getRow,
@@ -11,9 +12,9 @@ import {buildCharacterFile, openSagaManuscript} from './support/saga';
 const getField = (page, name) => getSheet(page).getByRole('textbox', {name});
 
 async function expectSceneFileToContain(app, expectedText) {
-  await expect
-    .poll(async () => app.readFile(await app.waitForFile(/dock\.md$/)))
-    .toContain(expectedText);
+  await expect(async () => {
+    expect(await app.readFile(DOCK_PATH)).toContain(expectedText);
+  }).toPass();
 }
 
 test.beforeEach(async ({page, app}) => {

@@ -1,4 +1,5 @@
 import {expect, test} from './support/base';
+import {DOCK_PATH} from './support/editor';
 import {
   getButton,
   getRow,
@@ -7,7 +8,6 @@ import {
 } from './support/manuscript';
 import {openSaga, openSagaManuscript, SAGA_DIRECTORY} from './support/saga';
 
-const DOCK_PATH = `${SAGA_DIRECTORY}/books/ebb/harbour/dock.md`;
 const BROKEN_HEADER_FILES = {
   [DOCK_PATH]: '---\ntitle: Part 2: Ash\n---\nKeep me.',
 };

@@ -1,9 +1,5 @@
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
 import {SIZES, SPACING} from '../../theme';
+import {useScreenWidth} from './use_screen_width';
 
 /**
  * Returns the side margin that centres a column of at most `maxWidth` inside
@@ -13,7 +9,5 @@ export function useContentMargin(
   maxWidth = SIZES.content,
   minMargin = SPACING.screen,
 ) {
-  const {width} = useSafeAreaFrame();
-  const {left, right} = useSafeAreaInsets();
-  return Math.max(minMargin, (width - left - right - maxWidth) / 2);
+  return Math.max(minMargin, (useScreenWidth() - maxWidth) / 2);
 }

@@ -17,6 +17,8 @@ import {SheetScrollView} from './sheet_scroll_view';
 
 const MAX_SHORT_LIST_LENGTH = 12;
 const LONG_LIST_HEIGHT = 520;
+const DRAW_DISTANCE = 150;
+const CONTEXT_ROW_COUNT = 2;
 
 function filterOptions(options, query) {
   const terms = query.toLowerCase().split(/\s+/);
@@ -24,6 +26,12 @@ function filterOptions(options, query) {
     const text = `${label} ${detail} ${section}`.toLowerCase();
     return terms.every(term => text.includes(term));
   });
+}
+
+// Opens a long list a little above its first selected option.
+function getInitialIndex(options, values) {
+  const index = options.findIndex(option => values.includes(option.value));
+  return index > CONTEXT_ROW_COUNT ? index - CONTEXT_ROW_COUNT : undefined;
 }
 
 function OptionRow({option, previousOption, role, isSelected, onPress}) {
@@ -131,6 +139,10 @@ export function OptionSheet({
             key={query}
             data={visibleOptions}
             extraData={values}
+            initialScrollIndex={
+              query === '' ? getInitialIndex(options, initialValues) : undefined
+            }
+            drawDistance={DRAW_DISTANCE}
             renderItem={renderOption}
             renderScrollComponent={SheetScrollView}
             ListEmptyComponent={emptyText}

@@ -11,7 +11,7 @@ import {useRunAction} from '../../use_run_action';
 import {MonthBar} from '../month_bar';
 import {layOutMonthInWidth, MonthGrid} from '../month_grid';
 import {useItemActions} from '../use_item_actions';
-import {useScreenWidth} from '../use_screen_width';
+import {useScreenWidth} from '../../layout/use_screen_width';
 import {AgendaListRow, buildAgendaSection} from './agenda';
 import {DragPreview} from './drag_preview';
 import {UndatedTray} from './undated_tray';

@@ -6,7 +6,7 @@ import {createThemedStyles, SIZES} from '../../../theme';
 import {useStore} from '../../store_context';
 import {useRunAction} from '../../use_run_action';
 import {usePlotlineActions} from '../use_plotline_actions';
-import {useScreenWidth} from '../use_screen_width';
+import {useScreenWidth} from '../../layout/use_screen_width';
 import {layOutGrid, listMountedColumns} from './grid_layout';
 import {ChapterRow, FixedColumn, HeaderRow, SceneRow} from './grid_rows';
 
