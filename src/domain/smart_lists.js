@@ -53,27 +53,27 @@ export function areFiltersEqual(first, second) {
  * `hasEntity(id)` whether an entity exists.
  */
 export function filterScenes(scenes, filters, {getPlotlineBookId, hasEntity}) {
-  const {status, plotlineIds, povIds, minWords, maxWords, actIds, hasComments} =
-    filters;
-  const tagKeys = filters.tags.map(getTagKey);
+  const {status, minWords, maxWords, hasComments} = filters;
+  const actIds = new Set(filters.actIds);
+  const povIds = new Set(filters.povIds.filter(hasEntity));
+  const tagKeys = new Set(filters.tags.map(getTagKey));
+  const bookIdsByPlotlineId = new Map(
+    filters.plotlineIds.map(id => [id, getPlotlineBookId(id)]),
+  );
   const predicates = [
     status.length > 0 && (scene => status.includes(scene.chapter.status)),
-    actIds.length > 0 && (scene => actIds.includes(scene.act.id)),
-    minWords !== null && (scene => scene.wordCount >= minWords),
-    maxWords !== null && (scene => scene.wordCount <= maxWords),
-    povIds.length > 0 &&
-      (({povEntityId}) =>
-        povIds.includes(povEntityId) && hasEntity(povEntityId)),
-    plotlineIds.length > 0 &&
-      (scene =>
-        scene.plotlineIds.some(
-          id =>
-            plotlineIds.includes(id) && getPlotlineBookId(id) === scene.book.id,
-        )),
-    tagKeys.length > 0 &&
-      (scene => scene.tags.some(tag => tagKeys.includes(getTagKey(tag)))),
+    actIds.size > 0 && (scene => actIds.has(scene.act.id)),
+    filters.povIds.length > 0 && (scene => povIds.has(scene.povEntityId)),
+    (minWords !== null || maxWords !== null) &&
+      (({wordCount}) =>
+        wordCount >= (minWords ?? 0) && wordCount <= (maxWords ?? Infinity)),
+    bookIdsByPlotlineId.size > 0 &&
+      (({plotlineIds, book}) =>
+        plotlineIds.some(id => bookIdsByPlotlineId.get(id) === book.id)),
+    tagKeys.size > 0 &&
+      (scene => scene.tags.some(tag => tagKeys.has(getTagKey(tag)))),
     hasComments !== null &&
-      (scene => scene.openCommentCount > 0 === hasComments),
+      (scene => (scene.openCommentCount > 0 ? hasComments : !hasComments)),
   ].filter(Boolean);
   return predicates.reduce(
     (matches, predicate) => matches.filter(predicate),

@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SIZES, SPACING} from '../../../theme';
 import {Card} from '../../cells/card';
+import {ScreenList} from '../../layout/screen_content';
 import {useContentMargin} from '../../layout/use_content_margin';
 import {useStore} from '../../store_context';
 import {useRunAction} from '../../use_run_action';
@@ -26,7 +26,6 @@ const NO_ROWS = [];
 const LIST_PROPS = {
   keyExtractor: row => row.key,
   getItemType: row => row.type,
-  maintainVisibleContentPosition: {disabled: true},
   contentContainerStyle: {paddingBottom: SPACING.lg},
 };
 
@@ -105,7 +104,7 @@ export const CalendarView = observer(function CalendarView() {
         <View style={styles.fill}>
           <MonthBar date={date} onChange={month.selectDate} />
           <View ref={refs.viewport} collapsable={false} style={styles.fill}>
-            <FlashList
+            <ScreenList
               {...LIST_PROPS}
               ref={refs.list}
               data={hasSidePane ? NO_ROWS : rows}
@@ -128,7 +127,7 @@ export const CalendarView = observer(function CalendarView() {
         </View>
         {hasSidePane && (
           <View style={styles.sidePane}>
-            <FlashList {...LIST_PROPS} data={rows} renderItem={renderRow} />
+            <ScreenList {...LIST_PROPS} data={rows} renderItem={renderRow} />
           </View>
         )}
       </View>

@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Animated, View} from 'react-native';
 
-import {createThemedStyles, SIZES} from '../../../theme';
+import {createThemedStyles, SIZES, SPACING} from '../../../theme';
+import {ScreenList} from '../../layout/screen_content';
 import {useStore} from '../../store_context';
 import {useRunAction} from '../../use_run_action';
 import {usePlotlineActions} from '../use_plotline_actions';
@@ -24,11 +24,17 @@ function useHorizontalScroll(columnWidth) {
     () =>
       Animated.event([{nativeEvent: {contentOffset: {x: scrollX}}}], {
         useNativeDriver: true,
-        listener: ({nativeEvent}) =>
-          setFirstIndex(Math.floor(nativeEvent.contentOffset.x / columnWidth)),
       }),
-    [columnWidth, scrollX],
+    [scrollX],
   );
+  // A listener on the value also keeps its JavaScript copy current, which is
+  // where a newly mounted row takes its first position from.
+  useEffect(() => {
+    const listenerId = scrollX.addListener(({value}) =>
+      setFirstIndex(Math.floor(value / columnWidth)),
+    );
+    return () => scrollX.removeListener(listenerId);
+  }, [columnWidth, scrollX]);
   return {scrollX, firstIndex, onScroll};
 }
 
@@ -112,7 +118,8 @@ export function PlotGrid({book, plotlines, emptyState}) {
         <View style={{width: layout.contentWidth}}>
           <HeaderRow grid={grid} plotlines={plotlines} />
           {nodes.length > 0 ? (
-            <FlashList
+            <ScreenList
+              contentContainerStyle={styles.rows}
               data={nodes}
               keyExtractor={getId}
               getItemType={getKind}
@@ -141,5 +148,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   fill: {flex: 1},
+  rows: {paddingBottom: SPACING.xl},
   inset: {borderLeftWidth: SIZES.border, borderRightWidth: SIZES.border},
 }));
