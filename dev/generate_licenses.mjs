@@ -27,12 +27,14 @@ function listPackagePaths() {
 }
 
 function describePackage(packagePath) {
-  const {name, version, license} = readJson(`${packagePath}/package.json`);
+  const {name, version, license, licenses} = readJson(
+    `${packagePath}/package.json`,
+  );
   const fileName = readdirSync(packagePath).find(entry =>
     /^licen[cs]e/i.test(entry),
   );
   const text = fileName ? readText(`${packagePath}/${fileName}`) : null;
-  return {name, version, license, text};
+  return {name, version, license: license ?? licenses[0].type, text};
 }
 
 const fonts = FONT_NAMES.map(name => ({

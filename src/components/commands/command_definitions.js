@@ -4,6 +4,7 @@ import Asterisk from 'lucide-react-native/icons/asterisk';
 import Bold from 'lucide-react-native/icons/bold';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import BookPlus from 'lucide-react-native/icons/book-plus';
+import BookSearch from 'lucide-react-native/icons/book-search';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Columns2 from 'lucide-react-native/icons/columns-2';
@@ -27,7 +28,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Replace from 'lucide-react-native/icons/replace';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
@@ -58,7 +58,7 @@ const defineCommand = (id, icon, ...shortcuts) => ({id, icon, shortcuts});
 export const COMMAND_GROUPS = {
   general: [
     defineCommand('openPalette', Search, primary('k')),
-    defineCommand('searchAllBooks', TextSearch, primaryShift('f')),
+    defineCommand('searchAllBooks', BookSearch, primaryShift('f')),
   ],
   project: [
     defineCommand('newScene', FilePlus, primary('e')),
@@ -75,7 +75,7 @@ export const COMMAND_GROUPS = {
     defineCommand('redo', Redo2, primaryShift('z'), primary('y')),
     defineCommand('addComment', MessageSquarePlus, primaryShift('m')),
     defineCommand('addFootnote', Superscript, primaryShift('o')),
-    defineCommand('find', Replace, primary('f')),
+    defineCommand('find', TextSearch, primary('f')),
     defineCommand('toggleFocus', Maximize2, primary('d')),
     defineCommand('toggleSplit', Columns2, primaryShift('d')),
     defineCommand('saveVersion', BookmarkPlus, primary('s')),

@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import TextSearch from 'lucide-react-native/icons/text-search';
+import BookSearch from 'lucide-react-native/icons/book-search';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -70,7 +70,7 @@ export function usePaletteRows(query) {
         key: 'searchText',
         isFallback: true,
         title: t('palette.searchFor', {query}),
-        icon: TextSearch,
+        icon: BookSearch,
         sectionTitle:
           sections.at(-1)?.id === 'actions' ? null : t('palette.sections.text'),
         run: () => navigateTo('Search', {query}),

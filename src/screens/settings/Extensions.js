@@ -1,6 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Download from 'lucide-react-native/icons/download';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -50,13 +49,17 @@ export const Extensions = observer(function ExtensionsView() {
 
   return (
     <Screen
-      header={<Header title={t('extensions.title')} />}
-      footer={
-        <Button
-          icon={Download}
-          label={t('extensions.import')}
-          onPress={importExtension}
-        />
+      header={
+        <Header title={t('extensions.title')}>
+          <Button
+            variant="plain"
+            isCompact
+            label={t('extensions.import')}
+            accessibilityLabel={t('extensions.importLabel')}
+            onPress={importExtension}
+            style={styles.headerButton}
+          />
+        </Header>
       }>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <AppText variant="caption" color="textSecondary" style={styles.note}>
@@ -85,6 +88,7 @@ export const Extensions = observer(function ExtensionsView() {
 });
 
 const styles = StyleSheet.create({
+  headerButton: {marginRight: SPACING.sm},
   content: {gap: SPACING.md},
   note: {paddingHorizontal: SPACING.xs},
 });
