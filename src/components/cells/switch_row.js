@@ -18,6 +18,7 @@ export function SwitchRow({value, onChange, isDisabled, ...rowProps}) {
           hitSlop={SPACING.md}
           trackColor={{false: colors.textSecondary, true: colors.accent}}
           thumbColor={colors.onSwatch}
+          activeThumbColor={colors.onSwatch}
           style={styles.switch}
         />
       }
