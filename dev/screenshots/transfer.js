@@ -83,6 +83,17 @@ export const states = [
     },
   },
   {
+    name: 'import_review_keyboard',
+    async reach({page, app}) {
+      await app.setKeyboardSimulated(true);
+      await reviewZip({page, app}, DRAFT_FILES);
+      await getSheet(page).getByRole('textbox').fill('');
+      await page.locator('html.has-keyboard').waitFor();
+      await pressSheetButton(page, 'Import');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
     name: 'import_progress',
     async reach({page, app}) {
       await reviewZip({page, app}, buildManyFiles());

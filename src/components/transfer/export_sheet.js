@@ -14,6 +14,7 @@ import {SegmentedControl} from '../controls/segmented_control';
 import {FormField} from '../forms/form_field';
 import {validateName} from '../forms/validation';
 import {Sheet} from '../sheets/sheet';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {ErrorBanner} from './error_banner';
 import {ExportBookFields} from './export_book_fields';
 import {IconSummary} from './icon_summary';
@@ -32,6 +33,8 @@ export const ExportSheet = observer(function ExportSheet({
   close,
 }) {
   const {t} = useTranslation();
+  // Above the keyboard, a small screen has room for the field alone.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {project, task} = session;
   const savedAuthorName = project.projectRecord.data.authorName;
   const [choices, setChoices] = useState({
@@ -93,20 +96,24 @@ export const ExportSheet = observer(function ExportSheet({
         />
       }>
       <ErrorBanner error={task.error} />
-      <SegmentedControl
-        accessibilityLabel={t('export.format')}
-        options={Object.keys(FORMAT_ICONS).map(value => ({
-          value,
-          label: t(`export.formats.${value}`),
-        }))}
-        value={format}
-        onChange={value => changeChoices({format: value})}
-      />
-      <IconSummary
-        icon={FORMAT_ICONS[format]}
-        title={t(`export.formatTitles.${format}`)}
-        message={t(`export.formatHelp.${format}`)}
-      />
+      {!isKeyboardVisible && (
+        <>
+          <SegmentedControl
+            accessibilityLabel={t('export.format')}
+            options={Object.keys(FORMAT_ICONS).map(value => ({
+              value,
+              label: t(`export.formats.${value}`),
+            }))}
+            value={format}
+            onChange={value => changeChoices({format: value})}
+          />
+          <IconSummary
+            icon={FORMAT_ICONS[format]}
+            title={t(`export.formatTitles.${format}`)}
+            message={t(`export.formatHelp.${format}`)}
+          />
+        </>
+      )}
       {format === 'docx' && hasChapters && (
         <FormField
           ref={authorInputRef}

@@ -12,6 +12,7 @@ import {FormField} from '../forms/form_field';
 import {validateName} from '../forms/validation';
 import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {ErrorBanner} from './error_banner';
 import {IconSummary} from './icon_summary';
 import {SkippedFiles} from './skipped_files';
@@ -26,6 +27,8 @@ export const ImportReviewSheet = observer(function ImportReviewSheet({
   onChange,
 }) {
   const {t} = useTranslation();
+  // Above the keyboard, a small screen has room for the field alone.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {project} = useStore();
   const [nameError, setNameError] = useState(null);
   const nameInputRef = useRef(null);
@@ -51,26 +54,30 @@ export const ImportReviewSheet = observer(function ImportReviewSheet({
       isDirty={Boolean(choices.typedName)}
       footer={<Button label={t('import.start')} onPress={submit} />}>
       <ErrorBanner error={session.task.error} />
-      <IconSummary
-        icon={isProject ? LibraryBig : Files}
-        title={joinDetails(
-          t(`import.kinds.${plan.kind}`),
-          formatCount('scenes', plan.sceneCount),
-        )}
-        message={t(isProject ? 'import.projectCopy' : 'import.structure')}
-      />
-      {canImportAsBook && (
-        <FieldFrame label={t('import.destination')}>
-          <SegmentedControl
-            accessibilityLabel={t('import.destination')}
-            options={[
-              {value: false, label: t('import.asProject')},
-              {value: true, label: t('import.asBook')},
-            ]}
-            value={isBook}
-            onChange={prefersBook => onChange({...choices, prefersBook})}
+      {!isKeyboardVisible && (
+        <>
+          <IconSummary
+            icon={isProject ? LibraryBig : Files}
+            title={joinDetails(
+              t(`import.kinds.${plan.kind}`),
+              formatCount('scenes', plan.sceneCount),
+            )}
+            message={t(isProject ? 'import.projectCopy' : 'import.structure')}
           />
-        </FieldFrame>
+          {canImportAsBook && (
+            <FieldFrame label={t('import.destination')}>
+              <SegmentedControl
+                accessibilityLabel={t('import.destination')}
+                options={[
+                  {value: false, label: t('import.asProject')},
+                  {value: true, label: t('import.asBook')},
+                ]}
+                value={isBook}
+                onChange={prefersBook => onChange({...choices, prefersBook})}
+              />
+            </FieldFrame>
+          )}
+        </>
       )}
       <FormField
         ref={nameInputRef}
