@@ -33,8 +33,8 @@ test.describe('with scenes on the same day of two years', () => {
   });
 
   test('a dated scene is dragged to another day', async ({page}) => {
-    await dragToDay(page, 'More for Dock', '3 Month 2 1');
-    await expectOneEntry(page, '3 Month 2 1');
+    await dragToDay(page, 'More for Dock', '3 Month 2, year 1');
+    await expectOneEntry(page, '3 Month 2, year 1');
   });
 
   test('a drop outside the grid changes nothing', async ({page}) => {
@@ -43,14 +43,17 @@ test.describe('with scenes on the same day of two years', () => {
     await expect(page.getByText('Drop it on a day')).toBeVisible();
     await page.mouse.up();
     await openTab(page, 'Timeline');
-    await expectTimeline(page, ['Dock: 25 Month 2 1', 'Bell: 25 Month 2 2']);
+    await expectTimeline(page, [
+      'Dock: 25 Month 2, year 1',
+      'Bell: 25 Month 2, year 2',
+    ]);
   });
 
   test('a scene is put on a day without a drag', async ({page}) => {
-    await getDay(page, '7 Month 2 1').click();
-    await getButton(page, 'Add to 7 Month 2 1').click();
+    await getDay(page, '7 Month 2, year 1').click();
+    await getButton(page, 'Add to 7 Month 2, year 1').click();
     await getSheet(page).getByRole('radio', {name: 'Stall'}).click();
-    await expectOneEntry(page, '7 Month 2 1');
+    await expectOneEntry(page, '7 Month 2, year 1');
   });
 
   test('a cleared scene returns to the tray', async ({page}) => {
@@ -60,7 +63,7 @@ test.describe('with scenes on the same day of two years', () => {
 
   test('weekdays run on before the starting year', async ({page}) => {
     await goToMonth(page, 'Month 3', 0);
-    await expect(getButton(page, 'Day 7, 30 Month 3 0')).toBeVisible();
+    await expect(getButton(page, 'Day 7, 30 Month 3, year 0')).toBeVisible();
   });
 
   test('a month that shrinks keeps and flags its scene in both views', async ({
@@ -76,7 +79,7 @@ test.describe('with scenes on the same day of two years', () => {
     await expect(
       page.getByRole('heading', {name: 'Not on the calendar · 2'}),
     ).toBeVisible();
-    await expect(getButton(page, 'Dock 25 Month 2 1')).toBeVisible();
+    await expect(getButton(page, 'Dock 25 Month 2, year 1')).toBeVisible();
     await openTab(page, 'Timeline');
     await expect(
       page.getByRole('button', {name: /^Dock.*Not on the calendar/}),
@@ -114,9 +117,9 @@ test('a drag at the edge scrolls to the end of a 100-day month', async ({
   await chip.hover();
   await page.mouse.down();
   await page.mouse.move(trayBox.x + 90, trayBox.y - 30, {steps: 10});
-  await expect(page.getByText('100 Month 1 1')).toBeVisible();
+  await expect(page.getByText('100 Month 1, year 1')).toBeVisible();
   await page.mouse.up();
-  await expectOneEntry(page, '100 Month 1 1');
+  await expectOneEntry(page, '100 Month 1, year 1');
 });
 
 test('in landscape a scene is dragged from the side pane', async ({
@@ -125,8 +128,8 @@ test('in landscape a scene is dragged from the side pane', async ({
 }) => {
   await page.setViewportSize({width: 844, height: 390});
   await openSagaPlan({page, app}, 'Calendar');
-  await dragToDay(page, 'Set date for Dock', '9 Month 1 1');
-  await expectOneEntry(page, '9 Month 1 1');
+  await dragToDay(page, 'Set date for Dock', '9 Month 1, year 1');
+  await expectOneEntry(page, '9 Month 1, year 1');
 });
 
 test('a calendar and dates edited out of range hide no scene', async ({
@@ -143,4 +146,16 @@ test('a calendar and dates edited out of range hide no scene', async ({
       2,
     );
   }
+});
+
+test('on a small phone a tap on a day reveals its scenes', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await openSagaPlan({page, app}, 'Calendar', {
+    dates: {Dock: '1-1-1', Bell: '1-1-9'},
+  });
+  await getDay(page, '9 Month 1, year 1').click();
+  await expect(getButton(page, 'Bell')).toBeInViewport({ratio: 0.9});
 });

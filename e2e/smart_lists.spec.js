@@ -124,3 +124,13 @@ test('a list whose plotline was deleted says so and matches nothing', async ({
     page.getByRole('heading', {name: 'No scenes match'}),
   ).toBeVisible();
 });
+
+test('in a low window a saved list shows its filters on request', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await getRow(page, 'Late scenes').click();
+  await expect(getRow(page, 'Lamp')).toBeInViewport();
+  await page.getByRole('button', {name: /^Edit filters/}).click();
+  await expect(getButton(page, 'Act: Evening, Night')).toBeVisible();
+});

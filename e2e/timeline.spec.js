@@ -14,7 +14,7 @@ import {
   openSagaPlan,
 } from './support/plan';
 
-const DOCK_ROW = 'Dock: 9 Month 1 1';
+const DOCK_ROW = 'Dock: 9 Month 1, year 1';
 
 async function createEvent(page, title, date) {
   await getButton(page, 'Add event').click();
@@ -31,12 +31,12 @@ test.beforeEach(({page, app}) =>
 );
 
 test('a new event takes its position by date', async ({page}) => {
-  await createEvent(page, 'Flood', '3 Month 1 1');
-  await expectTimeline(page, ['Flood: 3 Month 1 1', DOCK_ROW]);
+  await createEvent(page, 'Flood', '3 Month 1, year 1');
+  await expectTimeline(page, ['Flood: 3 Month 1, year 1', DOCK_ROW]);
 });
 
 test('an event is edited', async ({page}) => {
-  await createEvent(page, 'Flood', '3 Month 1 1');
+  await createEvent(page, 'Flood', '3 Month 1, year 1');
   await page.getByRole('button', {name: /^Flood/}).click();
   await getSheet(page).getByLabel('Note').fill('At night.');
   await pressSheetButton(page, 'Save');
@@ -44,7 +44,7 @@ test('an event is edited', async ({page}) => {
 });
 
 test('an event is deleted after a question', async ({page}) => {
-  await createEvent(page, 'Flood', '3 Month 1 1');
+  await createEvent(page, 'Flood', '3 Month 1, year 1');
   await page.getByRole('button', {name: /^Flood/}).click();
   await pressSheetButton(page, 'Delete event');
   await pressSheetButton(page, 'Delete');
@@ -63,8 +63,8 @@ test('an event without a title is refused and keeps its note', async ({
 
 test('an undated scene gets a date', async ({page}) => {
   await getButton(page, 'Set date for Bell').click();
-  await getDay(getSheet(page), '4 Month 1 1').click();
-  await expectTimeline(page, ['Bell: 4 Month 1 1', DOCK_ROW]);
+  await getDay(getSheet(page), '4 Month 1, year 1').click();
+  await expectTimeline(page, ['Bell: 4 Month 1, year 1', DOCK_ROW]);
 });
 
 test('clearing a date can be undone', async ({page}) => {
@@ -77,7 +77,7 @@ test('clearing a date can be undone', async ({page}) => {
 
 test('the whole series mixes the books by date', async ({page}) => {
   await getCheckbox(page, 'Whole series').click();
-  await expectTimeline(page, ['Lamp: 2 Month 1 1', DOCK_ROW]);
+  await expectTimeline(page, ['Lamp: 2 Month 1, year 1', DOCK_ROW]);
 });
 
 test('scene details set the story date', async ({page}) => {
@@ -85,8 +85,8 @@ test('scene details set the story date', async ({page}) => {
   await runMenuAction(page, 'Bell', 'Scene details');
   await pressSheetButton(page, 'Story date: No date yet');
   await pressSheetButton(page, 'Next month');
-  await getDay(getSheet(page), '5 Month 2 1').click();
+  await getDay(getSheet(page), '5 Month 2, year 1').click();
   await pressSheetButton(page, 'Done');
   await openPlanView(page, 'Timeline');
-  await expectTimeline(page, [DOCK_ROW, 'Bell: 5 Month 2 1']);
+  await expectTimeline(page, [DOCK_ROW, 'Bell: 5 Month 2, year 1']);
 });

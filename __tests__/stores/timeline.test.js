@@ -173,14 +173,16 @@ describe('the calendar', () => {
       JSON.stringify({calendar}),
     );
     await project.scanner.rescan();
-    expect(plan.formatStoryDate(plan.suggestDate())).toBe('1 Month 1 2');
+    expect(plan.formatStoryDate(plan.suggestDate())).toBe('1 Month 1, year 2');
   });
 
   test('names a date that was edited outside into a month it lacks', async () => {
     const {project, plan, scenes} = await createDatedScenes({A: '1/1/5'});
     await editOutside(project, scenes[0].id, 'month: 1', 'month: 14');
     await project.scanner.rescan();
-    expect(plan.formatStoryDate(scenes[0].storyDate)).toBe('5 Month 14 1');
+    expect(plan.formatStoryDate(scenes[0].storyDate)).toBe(
+      '5 Month 14, year 1',
+    );
   });
 
   test('suggests the date of the nearest earlier scene', async () => {
@@ -194,10 +196,18 @@ describe('the calendar', () => {
   });
 
   test.each([
+    ['412/2/5', '5 February 412'],
+    ['1/2/5', '5 February, year 1'],
+  ])('writes %s as "%s"', async (text, expected) => {
+    const {project} = await createTestProject();
+    expect(project.plan.formatStoryDate(parseDate(text))).toBe(expected);
+  });
+
+  test.each([
     ['1/1/3', '1/1/3', '3 M1'],
     ['1/1/3', '1/1/5', '3 to 5 M1'],
     ['1/1/3', '1/2/9', '3 M1 to 9 M2'],
-    ['-1/1/3', '1/1/3', '3 M1 −1 to 3 M1 1'],
+    ['-1/1/3', '1/1/3', '3 M1, year −1 to 3 M1, year 1'],
   ])('writes %s to %s as "%s"', (start, end, expected) => {
     expect(
       formatDateRange(

@@ -18,13 +18,13 @@ test('a scene dropped on month 2 follows one dated month 1 on the timeline', asy
   }
   await getButton(page, 'Save').click();
 
-  await dragToDay(page, 'Set date for Scene 2', '20 January 1');
+  await dragToDay(page, 'Set date for Scene 2', '20 January, year 1');
   await getButton(page, 'Next month').click();
-  await dragToDay(page, 'Set date for Scene 1', '5 February 1');
+  await dragToDay(page, 'Set date for Scene 1', '5 February, year 1');
 
   await openTab(page, 'Timeline');
   await expectTimeline(page, [
-    'Scene 2: 20 January 1',
-    'Scene 1: 5 February 1',
+    'Scene 2: 20 January, year 1',
+    'Scene 1: 5 February, year 1',
   ]);
 });

@@ -95,7 +95,7 @@ export function getCheckbox(scope, name) {
   return scope.getByRole('checkbox', {name, exact: true});
 }
 
-/** Locates a day of a month grid by its date, such as "5 Month 2 1". */
+/** Locates a day of a month grid by its date, such as "5 Month 2, year 1". */
 export function getDay(scope, date) {
   return scope.getByRole('button', {name: new RegExp(`, ${date}(,|$)`)});
 }

@@ -37,6 +37,7 @@ export function layOutMonthInWidth(calendar, date, width) {
 export const MonthGrid = observer(function MonthGrid({
   date,
   layout,
+  minRowCount = 0,
   selectedDay,
   dropTargetDay,
   dotsByDay,
@@ -91,7 +92,10 @@ export const MonthGrid = observer(function MonthGrid({
           ))}
         </View>
       )}
-      <View ref={rowsRef} collapsable={false}>
+      <View
+        ref={rowsRef}
+        collapsable={false}
+        style={{minHeight: minRowCount * SIZES.row}}>
         {layout.rows.map(({days, isWeekStart}, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {isWrapped && isWeekStart && rowIndex > 0 && (

@@ -29,6 +29,11 @@ export const StoryDateSheet = observer(function StoryDateSheet({
   const date = clampDate(plan.calendar, requestedDate);
   const gridWidth =
     Math.min(useSafeAreaFrame().width, SIZES.sheet) - 2 * SPACING.lg;
+  const layouts = plan.calendar.months.map((_, index) =>
+    layOutMonthInWidth(plan.calendar, {...date, month: index + 1}, gridWidth),
+  );
+  // A sheet grows upwards, so a change of height would move the month's buttons.
+  const minRowCount = Math.max(...layouts.map(({rows}) => rows.length));
 
   return (
     <Sheet
@@ -50,7 +55,8 @@ export const StoryDateSheet = observer(function StoryDateSheet({
         <MonthBar date={date} onChange={setRequestedDate} />
         <MonthGrid
           date={date}
-          layout={layOutMonthInWidth(plan.calendar, date, gridWidth)}
+          layout={layouts[date.month - 1]}
+          minRowCount={minRowCount}
           selectedDay={value && isSameMonth(value, date) ? value.day : null}
           onPressDay={day => close({...date, day})}
         />

@@ -27,6 +27,7 @@ import {PlotGridView} from '../../components/plan/grid/plot_grid_view';
 import {TimelineView} from '../../components/plan/timeline/timeline_view';
 import {useItemActions} from '../../components/plan/use_item_actions';
 import {usePlotlineActions} from '../../components/plan/use_plotline_actions';
+import {useScreenWidth} from '../../components/layout/use_screen_width';
 import {SIZES, SPACING} from '../../theme';
 
 const VIEWS = {
@@ -34,6 +35,7 @@ const VIEWS = {
   timeline: TimelineView,
   calendar: CalendarView,
 };
+const MIN_INLINE_WIDTH = 600;
 const INLINE_SWITCH_WIDTH = 270;
 
 function ViewButton({viewName}) {
@@ -67,7 +69,9 @@ function ViewButton({viewName}) {
 const PlanViews = observer(function PlanViews({title}) {
   const {t} = useTranslation();
   const {plan, manuscript, currentBook} = useStore().project;
-  const isShort = useIsShortWindow();
+  const screenWidth = useScreenWidth();
+  // The controls stay fixed, so a phone in landscape has them in the header.
+  const isInline = useIsShortWindow() && screenWidth >= MIN_INLINE_WIDTH;
   const [viewName, setViewName] = useState('grid');
   const CurrentView = VIEWS[viewName];
 
@@ -88,22 +92,21 @@ const PlanViews = observer(function PlanViews({title}) {
       }))}
       value={viewName}
       onChange={setViewName}
-      style={isShort && styles.inlineSwitch}
+      style={isInline && styles.inlineSwitch}
     />
   );
 
-  // The controls stay fixed, so a short window moves them into the header.
   const header = (
     <Header leading={<BookSwitcher />}>
-      {isShort && seriesChip}
-      {isShort && viewSwitch}
+      {isInline && seriesChip}
+      {isInline && viewSwitch}
       <PaletteButton />
       <ViewButton viewName={viewName} />
     </Header>
   );
   return (
     <Screen header={header}>
-      {!isShort && (
+      {!isInline && (
         <ScreenBlock style={styles.controls}>
           <View style={styles.titleRow}>
             <LargeTitle title={title} />

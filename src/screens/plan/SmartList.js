@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {
   Button,
@@ -19,9 +20,12 @@ import {
   useStore,
 } from '../../components';
 import {FilterForm} from '../../components/smart_lists/filter_form';
+import {FilterSummary} from '../../components/smart_lists/filter_summary';
 import {MissingReferenceBanners} from '../../components/smart_lists/missing_reference_banners';
 import {ResultRow} from '../../components/smart_lists/result_row';
 import {areFiltersEqual, EMPTY_FILTERS} from '../../domain/smart_lists';
+
+const MIN_HEIGHT_FOR_FORM_AND_RESULTS = 740;
 
 const getId = scene => scene.id;
 
@@ -56,6 +60,11 @@ const Builder = observer(function Builder({initialListId}) {
   const [filters, setFilters] = useState(list?.filters ?? EMPTY_FILTERS);
   const isEdited = Boolean(list) && !areFiltersEqual(filters, list.filters);
   useDiscardGuard(isEdited);
+  // Where the form would fill the window, a saved list opens on its results.
+  const {height} = useWindowDimensions();
+  const [isFormShown, setIsFormShown] = useState(
+    !list || height >= MIN_HEIGHT_FOR_FORM_AND_RESULTS,
+  );
 
   const scenes = smartLists.findScenes(filters);
   const sceneCount = formatCount('scenes', scenes.length);
@@ -91,7 +100,11 @@ const Builder = observer(function Builder({initialListId}) {
   const form = (
     <>
       <MissingReferenceBanners filters={filters} onChange={patchFilters} />
-      <FilterForm filters={filters} onChange={patchFilters} />
+      {isFormShown ? (
+        <FilterForm filters={filters} onChange={patchFilters} />
+      ) : (
+        <FilterSummary filters={filters} onPress={() => setIsFormShown(true)} />
+      )}
       {scenes.length > 0 && (
         <SectionLabel
           title={joinDetails(sceneCount, formatCount('words', wordCount))}

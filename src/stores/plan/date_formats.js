@@ -1,4 +1,4 @@
-import {isSameMonth} from '../../domain/calendar';
+import {CALENDAR_RANGES, isSameMonth} from '../../domain/calendar';
 import {i18n} from '../../locales';
 
 /** Returns the name of a month, or "Month 14" if `calendar` has none for it. */
@@ -11,9 +11,14 @@ export function getMonthName(calendar, month) {
 
 /** Formats `date` by a pattern under `plan.date`, such as 'full' or 'dayMonth'. */
 export function formatDate(calendar, {year, month, day}, pattern) {
+  const monthName = getMonthName(calendar, month);
+  // In "January 1" or "Month 2 412", the year would not read as a year.
+  const isAmbiguous =
+    Math.abs(year) <= CALENDAR_RANGES.monthLength.max || /\d$/.test(monthName);
   return i18n.t(`plan.date.${pattern}`, {
+    context: isAmbiguous ? 'labelled' : undefined,
     day,
-    month: getMonthName(calendar, month),
+    month: monthName,
     year: String(year).replace('-', '−'),
   });
 }

@@ -8,17 +8,7 @@ import {SectionLabel} from '../../cells/section_label';
 import {Button} from '../../controls/button';
 import {AgendaRow} from './agenda_row';
 
-/**
- * Returns the list rows of a section: its heading, then its `items` or else
- * `emptyMessage`. `addAction` is `{accessibilityLabel, onPress}`.
- */
-export function buildAgendaSection({
-  key,
-  title,
-  items,
-  emptyMessage,
-  addAction,
-}) {
+function buildSection({key, title, items, emptyMessage, addAction}) {
   const itemRows = items.map((item, index) => ({
     type: 'item',
     key: item.id,
@@ -33,7 +23,43 @@ export function buildAgendaSection({
   ];
 }
 
-/** Draws a row from buildAgendaSection. Other props go to AgendaRow. */
+/**
+ * Returns the list rows beside the grid of `month` (from useCalendarMonth): the
+ * selected day, the items outside the calendar, and optionally the undated ones.
+ */
+export function buildAgendaRows({plan, month, hasUndatedSection, onAdd}) {
+  const {date, dayItems, outsideItems, undatedItems, hasDates} = month;
+  const sections = [
+    {
+      key: 'day',
+      title: plan.formatStoryDate(date, 'dayMonth'),
+      items: dayItems,
+      emptyMessage: i18n.t(
+        hasDates ? 'plan.calendar.emptyDay' : 'plan.calendar.emptyCalendar',
+      ),
+      addAction: {
+        accessibilityLabel: i18n.t('plan.calendar.addToDay', {
+          date: plan.formatStoryDate(date),
+        }),
+        onPress: onAdd,
+      },
+    },
+    outsideItems.length > 0 && {
+      key: 'outside',
+      title: i18n.t('plan.calendar.outside', {count: outsideItems.length}),
+      items: outsideItems,
+    },
+    hasUndatedSection &&
+      undatedItems.length > 0 && {
+        key: 'undated',
+        title: i18n.t('plan.calendar.tray'),
+        items: undatedItems,
+      },
+  ];
+  return sections.filter(Boolean).flatMap(buildSection);
+}
+
+/** Draws a row from buildAgendaRows. Other props go to AgendaRow. */
 export function AgendaListRow({row, ...itemProps}) {
   if (row.type === 'item') {
     return <AgendaRow row={row} {...itemProps} />;

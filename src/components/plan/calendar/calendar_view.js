@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -12,7 +13,7 @@ import {MonthBar} from '../month_bar';
 import {layOutMonthInWidth, MonthGrid} from '../month_grid';
 import {useItemActions} from '../use_item_actions';
 import {useScreenWidth} from '../../layout/use_screen_width';
-import {AgendaListRow, buildAgendaSection} from './agenda';
+import {AgendaListRow, buildAgendaRows} from './agenda';
 import {DragPreview} from './drag_preview';
 import {UndatedTray} from './undated_tray';
 import {useCalendarMonth} from './use_calendar_month';
@@ -21,6 +22,7 @@ import {useDayDrag} from './use_day_drag';
 const MIN_TWO_PANE_WIDTH = 640;
 const SIDE_PANE_WIDTH = 270;
 const CARD_INSET = SPACING.xs + SIZES.border;
+const AGENDA_PREVIEW_HEIGHT = SIZES.touchTarget + SIZES.row + SPACING.sm;
 const NO_ROWS = [];
 
 const LIST_PROPS = {
@@ -28,6 +30,15 @@ const LIST_PROPS = {
   getItemType: row => row.type,
   contentContainerStyle: {paddingBottom: SPACING.lg},
 };
+
+/** Scrolls `list` until the day's heading and first row show beneath the grid. */
+function revealAgenda(list) {
+  const agendaBottom = list.getFirstItemOffset() + AGENDA_PREVIEW_HEIGHT;
+  const offset = agendaBottom - list.getWindowSize().height;
+  if (offset > list.getAbsoluteLastScrollOffset()) {
+    list.scrollToOffset({offset, animated: true});
+  }
+}
 
 /**
  * A month of the calendar, the items of the selected day, and the undated ones
@@ -41,7 +52,7 @@ export const CalendarView = observer(function CalendarView() {
   const margin = useContentMargin();
   const screenWidth = useScreenWidth();
   const month = useCalendarMonth();
-  const {date, outsideItems, undatedItems} = month;
+  const {date, selectDay, undatedItems} = month;
 
   const contentWidth = screenWidth - 2 * margin;
   const hasSidePane = screenWidth >= MIN_TWO_PANE_WIDTH;
@@ -57,37 +68,25 @@ export const CalendarView = observer(function CalendarView() {
     layout,
     onDrop(item, day) {
       runAction(() => plan.setStoryDate(item, {...date, day}));
-      month.selectDay(day);
+      selectDay(day);
     },
   });
+  const handlePressDay = useCallback(
+    day => {
+      selectDay(day);
+      if (!hasSidePane) {
+        revealAgenda(refs.list.current);
+      }
+    },
+    [hasSidePane, refs.list, selectDay],
+  );
 
-  const rows = [
-    {
-      key: 'day',
-      title: plan.formatStoryDate(date, 'dayMonth'),
-      items: month.dayItems,
-      emptyMessage: t('plan.calendar.emptyDay'),
-      addAction: {
-        accessibilityLabel: t('plan.calendar.addToDay', {
-          date: plan.formatStoryDate(date),
-        }),
-        onPress: () => actions.addToDay(date),
-      },
-    },
-    outsideItems.length > 0 && {
-      key: 'outside',
-      title: t('plan.calendar.outside', {count: outsideItems.length}),
-      items: outsideItems,
-    },
-    hasSidePane &&
-      undatedItems.length > 0 && {
-        key: 'undated',
-        title: t('plan.calendar.tray'),
-        items: undatedItems,
-      },
-  ]
-    .filter(Boolean)
-    .flatMap(buildAgendaSection);
+  const rows = buildAgendaRows({
+    plan,
+    month,
+    hasUndatedSection: hasSidePane,
+    onAdd: () => actions.addToDay(date),
+  });
 
   const renderRow = ({item: row}) => (
     <AgendaListRow
@@ -118,7 +117,7 @@ export const CalendarView = observer(function CalendarView() {
                     dropTargetDay={targetDay}
                     dotsByDay={month.dotsByDay}
                     rowsRef={refs.rows}
-                    onPressDay={month.selectDay}
+                    onPressDay={handlePressDay}
                   />
                 </Card>
               }

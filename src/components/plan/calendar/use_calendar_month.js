@@ -39,6 +39,7 @@ export function useCalendarMonth() {
     const groups = groupItemsByDay(datedItems, {year, month});
     return {
       itemsByDay: groups,
+      hasDates: datedItems.length > 0,
       dotsByDay: new Map(
         Array.from(groups, ([day, items]) => [
           day,

@@ -1,7 +1,7 @@
 import {SIZES} from '../../../theme';
 
-const MIN_COLUMN_WIDTH = 72;
-const MAX_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 68;
+const MAX_COLUMN_WIDTH = 160;
 const MAX_SCENE_WIDTH = 240;
 const SCENE_WIDTH_FRACTION = 0.43;
 const OVERSCAN_COLUMN_COUNT = 2;

@@ -1,4 +1,5 @@
 import {compareDates, isSameMonth} from '../../../domain/calendar';
+import {isDatable} from '../../../domain/timeline';
 
 /**
  * Flattens a timeline into list rows: `{type: 'month', date}`, `{type: 'dated',
@@ -17,7 +18,7 @@ export function buildTimelineRows({datedItems, undatedItems}) {
     rows.push({type: 'dated', key: item.id, item, isDayStart});
   });
   if (undatedItems.length > 0) {
-    const count = undatedItems.length;
+    const count = undatedItems.filter(isDatable).length;
     rows.push({type: 'undatedHeading', key: 'undatedHeading', count});
   }
   undatedItems.forEach((item, index) =>
