@@ -5,9 +5,11 @@ import {
   SHIP_TYPE,
 } from './world_entries';
 
-// Readable, constant ids also keep each avatar's colour the same in every run.
+const NAMES = Object.values(ENTRIES).flatMap(Object.keys);
+
+// Consecutive ids give the avatars varied colours, the same in every run.
 function getEntityId(name) {
-  return name.toLowerCase().replace(/\W+/g, '-');
+  return `entry-${NAMES.indexOf(name)}`;
 }
 
 function addEntry({world, entities}, type, name, entry) {

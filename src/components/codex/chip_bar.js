@@ -1,22 +1,43 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {Children, useRef} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../theme';
 
-/** One line of chips that scrolls sideways, out to `margin` beyond its parent. */
-export function ChipBar({margin = SPACING.screen, style, children}) {
+// How much of the preceding chips stays in view before a selected one.
+const LEADING_WIDTH = 120;
+
+/** One line of Chips that scrolls sideways over the screen's margins, and reveals the selected one. */
+export function ChipBar({style, children}) {
+  const scrollRef = useRef(null);
+
+  function revealChip(chip, {x}) {
+    if (chip.props.isSelected) {
+      scrollRef.current?.scrollTo({x: Math.max(0, x - LEADING_WIDTH)});
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.bar, {marginHorizontal: -margin}, style]}
-      contentContainerStyle={[styles.chips, {paddingHorizontal: margin}]}>
-      {children}
+      style={[styles.bar, style]}
+      contentContainerStyle={styles.chips}>
+      {Children.toArray(children).map(chip => (
+        <View
+          key={chip.key}
+          style={styles.chip}
+          onLayout={({nativeEvent}) => revealChip(chip, nativeEvent.layout)}>
+          {chip}
+        </View>
+      ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {flexGrow: 0},
-  chips: {gap: SPACING.sm},
+  bar: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.screen},
+  chips: {gap: SPACING.sm, paddingHorizontal: SPACING.screen},
+  chip: {maxWidth: 240},
 });

@@ -13,7 +13,7 @@ import {ActionRow} from './action_row';
 import {EntityRow, openEntity} from './entity_row';
 import {useCreateEntity} from './use_create_entity';
 import {useEntityActions} from './use_entity_actions';
-import {formatBookList} from './world_labels';
+import {formatBookList, getLeadField} from './world_labels';
 
 function formatMatch(match) {
   if (match.kind === 'alias') {
@@ -30,11 +30,9 @@ function formatSubtitle(world, entity, match) {
   if (match && match.kind !== 'name') {
     return formatMatch(match);
   }
-  const firstText = world
-    .getType(entity)
-    .fields.find(field => field.kind === 'text');
+  const leadField = getLeadField(world, entity);
   return (
-    (firstText && world.formatValue(firstText, entity.values[firstText.key])) ||
+    (leadField && world.formatValue(leadField, entity.values[leadField.key])) ||
     formatBookList(world.mentions.listAppearances(entity.id)) ||
     world.getType(entity).name
   );

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 
@@ -11,9 +12,13 @@ import {EntityField} from './entity_field';
 const NUMBER_KEYBOARD =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+const MAX_SINGLE_LINE_LENGTH = 32;
+
 /** The input for one `field` of the entity `entityId`. `draft` comes from `createDraft`. */
 export function ValueInput({field, entityId, draft, onChange, error, hint}) {
   const {t} = useTranslation();
+  // Decided once, because a native input loses focus when `multiline` changes.
+  const [isLong] = useState(draft?.length > MAX_SINGLE_LINE_LENGTH);
   const props = {label: field.label, hint};
   switch (field.kind) {
     case 'date':
@@ -53,6 +58,7 @@ export function ValueInput({field, entityId, draft, onChange, error, hint}) {
           error={error}
           value={draft}
           onChangeText={onChange}
+          multiline={isLong}
           keyboardType={field.kind === 'number' ? NUMBER_KEYBOARD : 'default'}
         />
       );

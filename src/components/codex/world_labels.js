@@ -25,12 +25,18 @@ export function formatAnchor(anchor) {
   );
 }
 
-/** Returns "Age 38 · Ferryman · Home: Old Harbour" for `[{field, value}]`. */
-export function formatValues(world, fieldValues) {
+/** Returns the first text field of an entity's type, which describes it without a label. */
+export function getLeadField(world, entity) {
+  return world.getType(entity).fields.find(field => field.kind === 'text');
+}
+
+// Returns "Age 38 · Ferryman · Home: Old Harbour" for `[{field, value}]`.
+function formatValues(world, entity, fieldValues) {
+  const leadField = getLeadField(world, entity);
   return joinDetails(
     ...fieldValues.map(({field, value}) => {
       const text = world.formatValue(field, value);
-      if (text && field.kind === 'text') {
+      if (text && field === leadField) {
         return text;
       }
       const key = text && field.kind === 'number' ? 'number' : 'labelled';
@@ -46,6 +52,7 @@ export function formatValues(world, fieldValues) {
 export function formatStateSummary(world, entity, anchorId, maxCount = 2) {
   return formatValues(
     world,
+    entity,
     world.timeline
       .getState(entity, anchorId)
       .filter(({field, value}) => world.formatValue(field, value))
@@ -72,6 +79,7 @@ export function formatBookList(appearances) {
 export function formatChange(world, entity, values) {
   return formatValues(
     world,
+    entity,
     world
       .getFields(entity)
       .filter(({key}) => key in values)

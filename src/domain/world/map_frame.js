@@ -1,4 +1,5 @@
 import {
+  getEdgeEnd,
   getNodeDiameter,
   MIN_AVATAR_DIAMETER,
   toCanvasPoint,
@@ -16,26 +17,39 @@ const LABEL_HEIGHT = 20;
 // Among dots, names keep this distance so that the graph shows between them.
 const OVERVIEW_LABEL_GAP = 28;
 // The positions that an edge's label tries in turn: along the edge, then beside it.
-const EDGE_LABEL_SHIFTS = [0, -0.7, 0.7, -1.2].flatMap(lineCount =>
-  [0.5, 0.6, 0.4].map(ratio => ({ratio, lineCount})),
+const EDGE_LABEL_SHIFTS = [0, -0.8, 0.8, -1.3, 1.3].flatMap(lineCount =>
+  [0.5, 0.42, 0.58].map(ratio => ({ratio, lineCount})),
 );
 // A label may overlap the corners of the square around a round node.
 const NODE_BOX_RATIO = 0.85;
+const ARROW_BOX_SIZE = 14;
 
-// Returns `reserve(box)`, which takes a free box `{x, y, width, height}`, centred
-// on x and y, and returns whether it was free.
+// A box is `{x, y, width, height}`, centred on x and y.
+function areSeparate(box, other) {
+  return (
+    Math.abs(box.x - other.x) >= (box.width + other.width) / 2 ||
+    Math.abs(box.y - other.y) >= (box.height + other.height) / 2
+  );
+}
+
+// Returns `reserve(box, avoidedBox)`, which takes `box` if it is clear of the
+// taken boxes and of the optional `avoidedBox`, and returns whether it did.
 function createReservations(takenBoxes) {
-  return box => {
-    const isFree = takenBoxes.every(
-      other =>
-        Math.abs(box.x - other.x) >= (box.width + other.width) / 2 ||
-        Math.abs(box.y - other.y) >= (box.height + other.height) / 2,
-    );
+  return (box, avoidedBox) => {
+    const isFree =
+      (!avoidedBox || areSeparate(box, avoidedBox)) &&
+      takenBoxes.every(other => areSeparate(box, other));
     if (isFree) {
       takenBoxes.push(box);
     }
     return isFree;
   };
+}
+
+function getArrowBox(from, to, diameter) {
+  const angle = Math.atan2(from.y - to.y, from.x - to.x);
+  const {x, y} = getEdgeEnd(to, angle, diameter + ARROW_BOX_SIZE / 2);
+  return {x, y, width: ARROW_BOX_SIZE, height: ARROW_BOX_SIZE};
 }
 
 function rankNodes(nodes, edges, selectedId) {
@@ -108,12 +122,16 @@ export function buildFrame({
     const isSelected = edge.fromId === selectedId;
     const shifts = isOverview && !isSelected ? [] : EDGE_LABEL_SHIFTS;
     const width = getWidth(edge.label);
+    const arrowBox = getArrowBox(from, to, diameter);
     const labelPoint = shifts
       .map(({ratio, lineCount}) => ({
         x: from.x + (to.x - from.x) * ratio,
         y: from.y + (to.y - from.y) * ratio + lineCount * height,
       }))
-      .find(point => isInFrame(point) && reserve({...point, width, height}));
+      .find(
+        point =>
+          isInFrame(point) && reserve({...point, width, height}, arrowBox),
+      );
     return {...edge, from, to, isSelected, labelPoint};
   }
 

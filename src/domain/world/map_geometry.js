@@ -85,9 +85,11 @@ export function findNodeAt(nodes, point, radius, viewport, size) {
   return nearestNode;
 }
 
-// An edge that leaves downward starts below the node's name, which would
-// otherwise hide its arrowhead.
-function getEdgeEnd(center, angle, diameter) {
+/**
+ * Returns where an edge that leaves `center` at `angle` begins. Downward, that
+ * is below the node's name, which would otherwise hide its arrowhead.
+ */
+export function getEdgeEnd(center, angle, diameter) {
   'worklet';
   const sine = Math.sin(angle);
   const distance =

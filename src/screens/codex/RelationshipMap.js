@@ -159,6 +159,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
     <Screen header={header}>
       {hasEntities && <MapFilters filters={filters} onChange={updateFilters} />}
       <View
+        testID="relationship-map"
         style={styles.map}
         onLayout={({nativeEvent: {layout}}) =>
           layout.width > 0 &&

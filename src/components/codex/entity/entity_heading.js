@@ -46,6 +46,7 @@ export const EntityHeading = observer(function EntityHeading({entity, image}) {
         <View style={styles.texts}>
           <AppText
             role="heading"
+            numberOfLines={4}
             variant={
               entity.name.length > LONG_NAME_LENGTH ? 'title' : 'screenTitle'
             }>

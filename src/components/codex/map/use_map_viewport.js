@@ -35,7 +35,6 @@ export function useMapViewport(getInitialViewport) {
         scheduleOnRN(commit, live.get());
       }
     },
-    [rendered],
   );
 
   const animateTo = useCallback(
