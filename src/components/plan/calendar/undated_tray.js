@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
-import {createThemedStyles, OPACITY, SIZES, SPACING} from '../../../theme';
+import {createThemedStyles, SIZES, SPACING} from '../../../theme';
 import {AppText} from '../../app_text';
 import {Chip} from '../../controls/chip';
 import {useContentMargin} from '../../layout/use_content_margin';
@@ -26,11 +26,10 @@ function TrayChip({item, isDragged, startDrag, onPress}) {
   const {title} = item.source;
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        style={[styles.chip, isDragged && styles.dragged]}>
+      <View collapsable={false} style={styles.chip}>
         <Chip
           icon={GripVertical}
+          tone={isDragged ? 'accent' : 'neutral'}
           label={title}
           accessibilityLabel={t('plan.actions.setDateFor', {name: title})}
           onPress={handlePress}
@@ -85,5 +84,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopColor: colors.border,
   },
   chip: {maxWidth: MAX_CHIP_WIDTH, paddingRight: SPACING.sm},
-  dragged: {opacity: OPACITY.disabled},
 }));
