@@ -1,6 +1,6 @@
 import {BLOCK_SEPARATOR} from '../../editor/display_text';
 import {parseBody, parseSource} from '../../editor/markdown/parse_body';
-import {joinRuns} from '../../editor/plain_text';
+import {extractPlainText, joinRuns} from '../../editor/plain_text';
 
 function listFootnoteLabels(blocks) {
   return new Set(
@@ -56,10 +56,6 @@ function divideMarkdown(markdown, parts) {
   });
 }
 
-function getPlainText(blocks) {
-  return blocks.map(block => joinRuns(block.runs)).join(BLOCK_SEPARATOR);
-}
-
 function listRunLengths(blocks) {
   return blocks.flatMap(block => [
     ...block.runs.map(run => run.text.length),
@@ -91,7 +87,7 @@ function mapOffset(offset, oldBlocks, newBlocks) {
  */
 function divideComments({markdown, comments}, parts, partMarkdowns) {
   const blocks = parseBody(markdown);
-  const text = getPlainText(blocks);
+  const text = extractPlainText(markdown);
   const blockOffsets = [0];
   blocks.forEach((block, index) => {
     const length = joinRuns(block.runs).length + BLOCK_SEPARATOR.length;
@@ -111,7 +107,7 @@ function divideComments({markdown, comments}, parts, partMarkdowns) {
     const {startIndex, endIndex} = parts[partIndex];
     const oldBlocks = blocks.slice(startIndex, endIndex);
     const newBlocks = parseBody(partMarkdowns[partIndex]);
-    const newText = getPlainText(newBlocks);
+    const newText = extractPlainText(partMarkdowns[partIndex]);
     const [start, end] = [anchorStart, anchorEnd]
       .map(offset => offset - blockOffsets[startIndex])
       .map(offset => mapOffset(offset, oldBlocks, newBlocks))
