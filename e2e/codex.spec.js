@@ -110,7 +110,7 @@ test('a choice, a link and a date are saved', async ({page}) => {
   await chooseOption(page, 'Pia Reddle');
   await getSheet(page).getByRole('button', {name: /^Lost/}).click();
   await getSheet(page)
-    .getByRole('button', {name: /^9 Gale/})
+    .getByRole('button', {name: /, 9 Gale/})
     .click();
   await saveSheet(page);
   await expect(getFieldRow(page, 'Rig: Ferry')).toBeVisible();

@@ -16,6 +16,7 @@ import {AnchorRow} from './anchor_row';
 import {ChipBar} from './chip_bar';
 
 const LIST_HEIGHT = 520;
+const DRAW_DISTANCE = 100;
 
 function listBookRows(anchors, bookId, expandedIds) {
   return anchors.filter(
@@ -106,6 +107,7 @@ export function AnchorSheet({title, entity, selectedId, renderFooter, close}) {
           keyExtractor={anchor => anchor.id}
           renderItem={renderRow}
           renderScrollComponent={SheetScrollView}
+          drawDistance={DRAW_DISTANCE}
           initialScrollIndex={getInitialIndex(rows, selectedId)}
           ListEmptyComponent={
             <AppText color="textSecondary" style={styles.empty}>

@@ -12,8 +12,8 @@ import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {AnchorSheet} from './anchor_sheet';
 import {useSheetForm} from './use_sheet_form';
-import {createDraft, parseDrafts} from './value_drafts';
-import {ValueInput} from './value_input';
+import {createDrafts, parseDrafts} from './value_drafts';
+import {ValueInputs} from './value_inputs';
 import {formatAnchor, formatChange} from './world_labels';
 
 /**
@@ -32,12 +32,7 @@ export function ChangeSheet({entity, change, initialAnchorId = null, close}) {
       return {
         anchorId: change?.anchorId ?? initialAnchorId,
         keys: Object.keys(values),
-        values: Object.fromEntries(
-          fields.map(field => [
-            field.key,
-            createDraft(world, field, values[field.key]),
-          ]),
-        ),
+        values: createDrafts(world, fields, values),
       };
     },
     {anchorMissing: 'anchor', default: 'keys'},
@@ -139,19 +134,12 @@ export function ChangeSheet({entity, change, initialAnchorId = null, close}) {
           ))}
         </ChipGroup>
       </FieldFrame>
-      {changedFields.map(field => (
-        <ValueInput
-          key={field.key}
-          field={field}
-          entityId={entity.id}
-          draft={draft.values[field.key]}
-          error={errors.values?.[field.key]}
-          hint={getHint(field)}
-          onChange={value =>
-            form.update({values: {...draft.values, [field.key]: value}})
-          }
-        />
-      ))}
+      <ValueInputs
+        fields={changedFields}
+        entityId={entity.id}
+        form={form}
+        getHint={getHint}
+      />
     </Sheet>
   );
 }

@@ -8,8 +8,8 @@ import {validateName} from '../forms/validation';
 import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {useSheetForm} from './use_sheet_form';
-import {createDraft, parseDrafts} from './value_drafts';
-import {ValueInput} from './value_input';
+import {createDrafts, parseDrafts} from './value_drafts';
+import {ValueInputs} from './value_inputs';
 import {formatAnchor} from './world_labels';
 
 const ALIAS_SEPARATOR = /[,，、\n]/;
@@ -24,12 +24,7 @@ export function EntitySheet({entity, close}) {
     () => ({
       name: entity.name,
       aliasText: initialAliasText,
-      values: Object.fromEntries(
-        fields.map(field => [
-          field.key,
-          createDraft(world, field, entity.values[field.key]),
-        ]),
-      ),
+      values: createDrafts(world, fields, entity.values),
     }),
     {default: 'name'},
   );
@@ -85,19 +80,12 @@ export function EntitySheet({entity, close}) {
         autoCorrect={false}
         onChangeText={aliasText => form.update({aliasText})}
       />
-      {fields.map(field => (
-        <ValueInput
-          key={field.key}
-          field={field}
-          entityId={entity.id}
-          draft={draft.values[field.key]}
-          error={errors.values?.[field.key]}
-          hint={getHint(field)}
-          onChange={value =>
-            form.update({values: {...draft.values, [field.key]: value}})
-          }
-        />
-      ))}
+      <ValueInputs
+        fields={fields}
+        entityId={entity.id}
+        form={form}
+        getHint={getHint}
+      />
     </Sheet>
   );
 }

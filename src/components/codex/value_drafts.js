@@ -3,11 +3,13 @@ import {i18n} from '../../locales';
 
 const TYPED_KINDS = ['text', 'number'];
 
-/** Returns what the input of `field` starts with: text for a typed kind, else the value or null. */
-export function createDraft(world, field, value) {
-  return TYPED_KINDS.includes(field.kind)
-    ? world.formatValue(field, value)
-    : (value ?? null);
+/** Returns what the inputs of `fields` start with, by key: text for a typed kind, else the value or null. */
+export function createDrafts(world, fields, values) {
+  const createDraft = (field, value = null) =>
+    TYPED_KINDS.includes(field.kind) ? world.formatValue(field, value) : value;
+  return Object.fromEntries(
+    fields.map(field => [field.key, createDraft(field, values[field.key])]),
+  );
 }
 
 /**

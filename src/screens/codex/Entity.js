@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {observer} from 'mobx-react';
-import {useRef, useState} from 'react';
+import {useDeferredValue, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -41,6 +41,8 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef(null);
   const anchorId = timeline.getAnchor(chosenAnchorId)?.id ?? null;
+  // The lower sections mount after the first frame.
+  const hasLowerSections = useDeferredValue(true, false);
   useMentionRefresh();
 
   function showState(newAnchorId) {
@@ -99,10 +101,14 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
           onSelect={showState}
           onEdit={editChange}
         />
-        <RelationshipsSection entity={entity} anchorId={anchorId} />
-        <NotesSection entity={entity} />
-        <AppearancesSection entity={entity} onEditAliases={actions.edit} />
-        <ReferencesSection entity={entity} anchorId={anchorId} />
+        {hasLowerSections && (
+          <>
+            <RelationshipsSection entity={entity} anchorId={anchorId} />
+            <NotesSection entity={entity} />
+            <AppearancesSection entity={entity} onEditAliases={actions.edit} />
+            <ReferencesSection entity={entity} anchorId={anchorId} />
+          </>
+        )}
       </ScreenScrollView>
     </Screen>
   );

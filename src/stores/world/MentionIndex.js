@@ -33,7 +33,7 @@ export class MentionIndex {
       hasFailed: observableRef,
       names: computedStruct,
       nameIndex: computed({keepAlive: true}),
-      appearancesByEntityId: computed,
+      appearancesByEntityId: computed({keepAlive: true}),
       setStatus: action,
     });
   }
@@ -114,7 +114,12 @@ export class MentionIndex {
           batch.forEach(([id, text]) => this.searchScene(id, text));
         },
       );
-      this.setStatus({results: new Map(this.cachedResults)});
+      const isUnchanged =
+        this.isReady &&
+        [...this.cachedResults].every(
+          ([id, result]) => this.results.get(id) === result,
+        );
+      this.setStatus(isUnchanged ? {} : {results: new Map(this.cachedResults)});
     } catch {
       this.setStatus({hasFailed: !signal?.aborted});
     }

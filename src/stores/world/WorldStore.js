@@ -45,7 +45,10 @@ export class WorldStore {
     this.mentions = new MentionIndex(project);
     this.search = new EntitySearch(this);
     this.map = new MapPositions(this);
-    makeObservable(this, {entities: computed, groups: computed});
+    makeObservable(this, {
+      entities: computed({keepAlive: true}),
+      groups: computed({keepAlive: true}),
+    });
   }
 
   /** `[{id, name, icon, builtIn, fields}]`, in the writer's order. */

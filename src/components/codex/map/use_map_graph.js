@@ -4,6 +4,9 @@ import {buildEdges, filterGraph} from '../../../domain/world/map_graph';
 import {useStore} from '../../store_context';
 import {formatRole} from '../world_labels';
 
+// Lets the screen appear before the layout takes the thread.
+const LAYOUT_DELAY_MS = 150;
+
 /**
  * Returns the `{nodes, edges}` that pass `filters`, or null while entities still
  * lack a position, which it then has laid out. Call it in an observer.
@@ -18,8 +21,7 @@ export function useMapGraph(filters, selectedId) {
     if (isComplete) {
       return undefined;
     }
-    // The timer lets the screen appear first.
-    const timer = setTimeout(() => world.map.complete());
+    const timer = setTimeout(() => world.map.complete(), LAYOUT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isComplete, world]);
 

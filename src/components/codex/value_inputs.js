@@ -14,8 +14,7 @@ const NUMBER_KEYBOARD =
 
 const MAX_SINGLE_LINE_LENGTH = 32;
 
-/** The input for one `field` of the entity `entityId`. `draft` comes from `createDraft`. */
-export function ValueInput({field, entityId, draft, onChange, error, hint}) {
+function ValueInput({field, entityId, draft, onChange, error, hint}) {
   const {t} = useTranslation();
   // Decided once, because a native input loses focus when `multiline` changes.
   const [isLong] = useState(draft?.length > MAX_SINGLE_LINE_LENGTH);
@@ -63,4 +62,20 @@ export function ValueInput({field, entityId, draft, onChange, error, hint}) {
         />
       );
   }
+}
+
+/** An input for each of `fields` of the entity `entityId`, over `form.draft.values` from `createDrafts`. */
+export function ValueInputs({fields, entityId, form, getHint}) {
+  const {values} = form.draft;
+  return fields.map(field => (
+    <ValueInput
+      key={field.key}
+      field={field}
+      entityId={entityId}
+      draft={values[field.key]}
+      error={form.errors.values?.[field.key]}
+      hint={getHint(field)}
+      onChange={value => form.update({values: {...values, [field.key]: value}})}
+    />
+  ));
 }
