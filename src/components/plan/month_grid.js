@@ -8,9 +8,11 @@ import {createThemedStyles, SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {useStore} from '../store_context';
 import {DayCell} from './day_cell';
+import {useFirstFrameSlice} from './use_first_frame_slice';
 
 const MAX_FULL_NAME_LENGTH = 6;
 const ABBREVIATION_LENGTH = 3;
+const FIRST_FRAME_ROW_COUNT = 8;
 
 /** Abbreviates all `names` or none: only if one is long and they stay distinct. */
 function abbreviateNames(names) {
@@ -49,6 +51,8 @@ export const MonthGrid = observer(function MonthGrid({
   const {plan} = useStore().project;
   const {calendar} = plan;
   const shortNames = abbreviateNames(calendar.weekDays);
+  const rows = useFirstFrameSlice(layout.rows, FIRST_FRAME_ROW_COUNT);
+  const minHeight = Math.max(minRowCount, layout.rows.length) * SIZES.row;
   const isWrapped = layout.rowsPerWeek > 1;
 
   function renderDay(day, columnIndex) {
@@ -92,11 +96,8 @@ export const MonthGrid = observer(function MonthGrid({
           ))}
         </View>
       )}
-      <View
-        ref={rowsRef}
-        collapsable={false}
-        style={{minHeight: minRowCount * SIZES.row}}>
-        {layout.rows.map(({days, isWeekStart}, rowIndex) => (
+      <View ref={rowsRef} collapsable={false} style={{minHeight}}>
+        {rows.map(({days, isWeekStart}, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {isWrapped && isWeekStart && rowIndex > 0 && (
               <View style={styles.weekDivider} />

@@ -11,9 +11,11 @@ import {ChoiceField} from '../../forms/choice_field';
 import {FieldFrame} from '../../forms/field_frame';
 import {FormField} from '../../forms/form_field';
 import {IntegerField} from '../integer_field';
+import {useFirstFrameSlice} from '../use_first_frame_slice';
 
 const NUMBER_WIDTH = 22;
 const DAYS_WIDTH = 72;
+const FIRST_FRAME_MONTH_COUNT = 10;
 
 function listCountOptions({min, max}) {
   return Array.from({length: max - min + 1}, (_, index) => ({
@@ -46,6 +48,10 @@ function NumberedRow({number, errorCodes, children}) {
 function MonthFields({draft, errorCodes, onChange}) {
   const {t} = useTranslation();
   const createName = number => t('plan.date.monthName', {number});
+  const monthCodes = useFirstFrameSlice(
+    errorCodes.months,
+    FIRST_FRAME_MONTH_COUNT,
+  );
   const patchMonth = (index, patch) =>
     onChange({
       ...draft,
@@ -77,7 +83,7 @@ function MonthFields({draft, errorCodes, onChange}) {
           {t('plan.settings.days')}
         </AppText>
       </View>
-      {errorCodes.months.map((codes, index) => (
+      {monthCodes.map((codes, index) => (
         <NumberedRow
           key={index}
           number={index + 1}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -7,11 +6,11 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {createThemedStyles, SIZES, SPACING} from '../../../theme';
 import {AppText} from '../../app_text';
 import {Chip} from '../../controls/chip';
+import {ScreenList} from '../../layout/screen_content';
 import {useContentMargin} from '../../layout/use_content_margin';
 import {useDragGesture} from '../../use_drag_gesture';
 
 const MAX_CHIP_WIDTH = 240;
-const FIXED_SCROLL_POSITION = {disabled: true};
 
 const getId = item => item.id;
 
@@ -55,12 +54,11 @@ export function UndatedTray({items, draggedItem, startDrag, onPress}) {
         {t('plan.calendar.tray')}
       </AppText>
       <View style={{height: SIZES.touchTarget * Math.max(fontScale, 1)}}>
-        <FlashList
+        <ScreenList
           horizontal
           data={items}
           keyExtractor={getId}
           showsHorizontalScrollIndicator={false}
-          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           contentContainerStyle={{paddingHorizontal: margin}}
           renderItem={({item}) => (
             <TrayChip

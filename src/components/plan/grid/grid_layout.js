@@ -1,34 +1,33 @@
+import {clampInteger} from '../../../domain/integers';
 import {SIZES} from '../../../theme';
 
-const MIN_COLUMN_WIDTH = 68;
-const MAX_COLUMN_WIDTH = 160;
+const COLUMN_WIDTH_RANGE = {min: 68, max: 160};
 const MAX_SCENE_WIDTH = 240;
 const SCENE_WIDTH_FRACTION = 0.43;
 const OVERSCAN_COLUMN_COUNT = 2;
 
 /**
- * Returns `{viewportWidth, contentWidth, sceneWidth, columnWidth}` for a grid of
- * `columnCount` plotlines. On a wide screen the grid outgrows the content column
- * only when its plotlines need the room.
+ * Returns `{viewportWidth, contentWidth, sceneWidth, columnWidth, visibleCount}`
+ * for a grid of `columnCount` plotlines. On a wide screen the grid outgrows the
+ * content column only when its plotlines need the room.
  */
 export function layOutGrid(screenWidth, columnCount) {
   const sceneWidth = Math.floor(
     Math.min(screenWidth * SCENE_WIDTH_FRACTION, MAX_SCENE_WIDTH),
   );
-  const minContentWidth = sceneWidth + columnCount * MIN_COLUMN_WIDTH;
+  const minContentWidth = sceneWidth + columnCount * COLUMN_WIDTH_RANGE.min;
   const viewportWidth =
     minContentWidth > SIZES.content
       ? screenWidth
       : Math.min(screenWidth, SIZES.content);
   const fittedWidth = Math.floor((viewportWidth - sceneWidth) / columnCount);
+  const columnWidth = clampInteger(fittedWidth, COLUMN_WIDTH_RANGE);
   return {
     viewportWidth,
     contentWidth: Math.max(viewportWidth, minContentWidth),
     sceneWidth,
-    columnWidth: Math.min(
-      Math.max(fittedWidth, MIN_COLUMN_WIDTH),
-      MAX_COLUMN_WIDTH,
-    ),
+    columnWidth,
+    visibleCount: Math.ceil((viewportWidth - sceneWidth) / columnWidth),
   };
 }
 
@@ -37,8 +36,7 @@ export function layOutGrid(screenWidth, columnCount) {
  * `firstIndex` is the first in view.
  */
 export function listMountedColumns(plotlines, layout, firstIndex) {
-  const {viewportWidth, sceneWidth, columnWidth} = layout;
-  const visibleCount = Math.ceil((viewportWidth - sceneWidth) / columnWidth);
+  const {sceneWidth, columnWidth, visibleCount} = layout;
   const startIndex = Math.min(firstIndex, plotlines.length - visibleCount);
   return plotlines
     .map((plotline, index) => ({

@@ -5,6 +5,7 @@ import {createThemedStyles, SIZES, SPACING} from '../../../theme';
 import {ScreenList} from '../../layout/screen_content';
 import {useStore} from '../../store_context';
 import {useRunAction} from '../../use_run_action';
+import {useFirstFrameSlice} from '../use_first_frame_slice';
 import {usePlotlineActions} from '../use_plotline_actions';
 import {useScreenWidth} from '../../layout/use_screen_width';
 import {layOutGrid, listMountedColumns} from './grid_layout';
@@ -78,9 +79,10 @@ export function PlotGrid({book, plotlines, emptyState}) {
       runAction(() => plan.plotlines.toggleScene(sceneId, plotlineId)),
     [plan, runAction],
   );
+  const mountedPlotlines = useFirstFrameSlice(plotlines, layout.visibleCount);
   const grid = {
     ...layout,
-    columns: listMountedColumns(plotlines, layout, firstIndex),
+    columns: listMountedColumns(mountedPlotlines, layout, firstIndex),
     scrollX,
     onToggle,
     onPressPlotline: showPlotlineMenu,
@@ -116,7 +118,7 @@ export function PlotGrid({book, plotlines, emptyState}) {
         onContentSizeChange={revealNewColumn}
         style={{width: layout.viewportWidth}}>
         <View style={{width: layout.contentWidth}}>
-          <HeaderRow grid={grid} plotlines={plotlines} />
+          <HeaderRow grid={grid} plotlines={mountedPlotlines} />
           {nodes.length > 0 ? (
             <ScreenList
               contentContainerStyle={styles.rows}
