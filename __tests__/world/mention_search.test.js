@@ -28,6 +28,8 @@ test.each([
   ['with a no-break space', 'M.\u00a0Roux', 'M. Roux', 'M.\u00a0Roux'],
   ['in decomposed text', 'Rene\u0301e left', 'Ren\u00e9e', 'Rene\u0301e'],
   ['in Cyrillic', 'Тут Анна.', 'Анна', 'Анна'],
+  ['in Devanagari', 'वह राम है', 'राम', 'राम'],
+  ['in Vietnamese', 'ông Nguyễn nói', 'Nguyễn', 'Nguyễn'],
   ['in Arabic', 'قال علي ذلك', 'علي', 'علي'],
   ['in Chinese, which has no spaces', '我看见李明了', '李明', '李明'],
   ['before a Korean particle', '철수는 갔다', '철수', '철수'],

@@ -1,8 +1,10 @@
+import {runSceneMenuAction} from '../../e2e/support/editor';
 import {
   createProject,
   getButton,
   getSheet,
   openProject,
+  openScene,
   openTab,
   pressSheetButton,
 } from '../../e2e/support/manuscript';
@@ -65,11 +67,11 @@ const seriesStates = {
     await openIlse(page);
     await getButton(page, 'Next change').click();
     await page.getByText('Open notes').scrollIntoViewIfNeeded();
-    await page.mouse.wheel(0, -320);
   },
   async entity_appearances(page) {
-    await openIlse(page);
-    await page.getByText('Referred to by').scrollIntoViewIfNeeded();
+    await openSampleCodex(page);
+    await openEntity(page, 'Pia Reddle');
+    await page.getByText(/^Latest/).scrollIntoViewIfNeeded();
   },
   async appearances(page) {
     await openIlse(page);
@@ -94,6 +96,12 @@ const seriesStates = {
     await draftRelationship(page, 'patron', 'Brother Osk');
     await getSheet(page).getByText('patron of Brother Osk').waitFor();
   },
+  async in_this_scene_sheet(page) {
+    await openSampleCodex(page);
+    await openScene(page, 'Under the customs house');
+    await runSceneMenuAction(page, 'In this scene');
+    await getButton(page, 'Add to the Codex').waitFor();
+  },
   async types(page) {
     await openSampleCodex(page);
     await getButton(page, 'Type editor').click();
@@ -117,6 +125,14 @@ const seriesStates = {
   async map(page) {
     await openSampleCodex(page);
     await openMap(page);
+  },
+  async map_dragging(page) {
+    await openSampleCodex(page);
+    await openMap(page);
+    const {x, y} = await getButton(page, 'Tam Reddle').boundingBox();
+    await page.mouse.move(x + 4, y + 4);
+    await page.mouse.down();
+    await page.mouse.move(x - 70, y + 10, {steps: 8});
   },
   async map_neighbours(page) {
     await openIlse(page);

@@ -4,12 +4,16 @@ import {findMatches, foldText} from './text_search';
 const UNSPACED_CHARACTERS =
   /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
 const WORD = /[\p{L}\p{M}\p{Nd}]+/gu;
+// Runs of common Latin, Greek, Cyrillic, Hebrew and Arabic letters. They only
+// select the names worth searching for, and match three times as fast as WORD.
+const INDEX_KEY =
+  /[a-z0-9\u00df-\u00f6\u00f8-\u024f\u03ac-\u03ce\u0430-\u045f\u05d0-\u05ea\u0621-\u064a]+/g;
 const WORD_END = /[\p{L}\p{M}\p{Nd}]$/u;
 const WORD_START = /^[\p{L}\p{M}\p{Nd}]/u;
 // The rest of a contraction: "Don't" does not mention Don.
 const NEGATION_SUFFIX = /^'t\b/;
-// The index key of names that have no spaced word.
-const NO_WORD = '';
+// The key of names in other scripts, which are searched for in every text.
+const NO_KEY = '';
 // A character beyond the basic plane takes two code units.
 const CONTEXT_LENGTH = 2;
 
@@ -32,20 +36,17 @@ function isLowerCase(text) {
 function createPattern(name, entityId) {
   const foldedName = foldText(name);
   const words = maskUnspacedCharacters(foldedName).match(WORD) ?? [];
-  const [longestWord = NO_WORD] = [...words].sort(
-    (left, right) => right.length - left.length,
-  );
   return {
     entityId,
     foldedName,
-    longestWord,
+    keys: foldedName.match(INDEX_KEY) ?? [NO_KEY],
     needsCapital: words.length === 1 && !isLowerCase(name),
   };
 }
 
 /** Indexes the names of `entries`, each `{id, names}`, for `findMentions`. */
 export function createNameIndex(entries) {
-  const patternsByWord = new Map();
+  const patternsByKey = new Map();
   let maxNameLength = 0;
   for (const {id, names} of entries) {
     const spellings = names.flatMap(name => [
@@ -54,12 +55,13 @@ export function createNameIndex(entries) {
     ]);
     for (const spelling of new Set(spellings)) {
       const pattern = createPattern(spelling, id);
-      const patterns = patternsByWord.get(pattern.longestWord) ?? [];
-      patternsByWord.set(pattern.longestWord, [...patterns, pattern]);
+      const [key] = pattern.keys;
+      const patterns = patternsByKey.get(key) ?? [];
+      patternsByKey.set(key, [...patterns, pattern]);
       maxNameLength = Math.max(maxNameLength, spelling.length);
     }
   }
-  return {patternsByWord, maxNameLength};
+  return {patternsByKey, maxNameLength};
 }
 
 function keepLongestMatches(matches) {
@@ -83,7 +85,7 @@ function keepLongestMatches(matches) {
  * order. A longer name hides the names inside it. Case is ignored, except that
  * a capitalized one-word name needs a capital: "will" does not mention Will.
  */
-export function findMentions(text, {patternsByWord}) {
+export function findMentions(text, {patternsByKey}) {
   const foldedText = foldText(text);
   const maskedText = maskUnspacedCharacters(foldedText);
   const isMention = (pattern, {start, end}) =>
@@ -91,16 +93,16 @@ export function findMentions(text, {patternsByWord}) {
     isWordBoundary(maskedText, end) &&
     !NEGATION_SUFFIX.test(maskedText.slice(end, end + 3)) &&
     !(pattern.needsCapital && isLowerCase(text.slice(start, end)));
-  const matches = [];
-  for (const word of new Set(maskedText.match(WORD)).add(NO_WORD)) {
-    patternsByWord.get(word)?.forEach(pattern => {
-      for (const range of findMatches(foldedText, pattern.foldedName)) {
-        if (isMention(pattern, range)) {
-          matches.push({...range, entityId: pattern.entityId});
-        }
-      }
-    });
-  }
+  const textKeys = new Set(foldedText.match(INDEX_KEY)).add(NO_KEY);
+  const matches = [...textKeys]
+    .filter(key => patternsByKey.has(key))
+    .flatMap(key => patternsByKey.get(key))
+    .filter(pattern => pattern.keys.every(key => textKeys.has(key)))
+    .flatMap(pattern =>
+      findMatches(foldedText, pattern.foldedName)
+        .filter(range => isMention(pattern, range))
+        .map(range => ({...range, entityId: pattern.entityId})),
+    );
   return keepLongestMatches(matches);
 }
 

@@ -5,9 +5,7 @@ import {
   LAYOUT_STEP_COUNT,
   layOutGrid,
 } from '../../domain/world/map_layout';
-import {yieldToEventLoop} from '../../utils/batches';
-
-const TIME_SLICE_MS = 24;
+import {processInTimeSlices} from '../../utils/time_slices';
 
 /**
  * Where each entity is on the relationship map. Positions are stored, so the map
@@ -93,18 +91,11 @@ export class MapPositions {
       return new Map();
     }
     const layout = createForceLayout(pairs, settledPositions);
-    let sliceStartTime = Date.now();
-    for (let index = 0; index < LAYOUT_STEP_COUNT; index++) {
-      layout.step();
-      if (Date.now() - sliceStartTime > TIME_SLICE_MS) {
-        this.setProgress({
-          completedCount: index,
-          totalCount: LAYOUT_STEP_COUNT,
-        });
-        await yieldToEventLoop();
-        sliceStartTime = Date.now();
-      }
-    }
+    await processInTimeSlices(
+      Array.from({length: LAYOUT_STEP_COUNT}),
+      layout.step,
+      progress => this.setProgress(progress),
+    );
     return layout.getPositions();
   }
 

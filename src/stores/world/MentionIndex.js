@@ -10,7 +10,7 @@ import {
   findEntityIdsAt,
   summarizeMentions,
 } from '../../editor/mention_search';
-import {processInBatches} from '../../utils/batches';
+import {processInTimeSlices} from '../../utils/time_slices';
 
 /**
  * Which scenes name which entities. The whole series is searched only by
@@ -91,8 +91,8 @@ export class MentionIndex {
   }
 
   /**
-   * Searches the scenes whose text or names changed, in batches. It stops at
-   * the next batch once the AbortSignal `signal` is aborted. Never rejects.
+   * Searches the scenes whose text or names changed, in time slices. It stops
+   * once the AbortSignal `signal` is aborted. Never rejects.
    */
   async refresh(signal) {
     const throwIfAborted = () => {
@@ -101,17 +101,16 @@ export class MentionIndex {
       }
     };
     try {
-      const texts = await this.project.texts.loadTexts({
-        onProgress: progress => {
-          throwIfAborted();
-          this.setStatus({progress});
-        },
-      });
-      await processInBatches(
+      const onProgress = progress => {
+        throwIfAborted();
+        this.setStatus({progress});
+      };
+      const texts = await this.project.texts.loadTexts({onProgress});
+      await processInTimeSlices(
         [...texts].filter(([id, text]) => !this.isCached(id, text)),
-        batch => {
+        ([id, text]) => {
           throwIfAborted();
-          batch.forEach(([id, text]) => this.searchScene(id, text));
+          this.searchScene(id, text);
         },
       );
       const isUnchanged =

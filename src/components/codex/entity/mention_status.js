@@ -6,6 +6,9 @@ import {LoadingState} from '../../feedback/progress';
 import {useStore} from '../../store_context';
 import {ActionRow} from '../action_row';
 
+// An empty bar, because a spinner would keep animating behind the editor.
+const NO_PROGRESS = {completedCount: 0, totalCount: 1};
+
 /** Stands in for appearances until the scenes have been searched: progress, or a failure. */
 export const MentionStatus = observer(function MentionStatus() {
   const {t} = useTranslation();
@@ -21,7 +24,7 @@ export const MentionStatus = observer(function MentionStatus() {
       ) : (
         <LoadingState
           label={t('world.appearances.searching')}
-          progress={mentions.progress}
+          progress={mentions.progress ?? NO_PROGRESS}
         />
       )}
     </Card>
