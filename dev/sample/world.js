@@ -9,7 +9,7 @@ const NAMES = Object.values(ENTRIES).flatMap(Object.keys);
 
 // Consecutive ids give the avatars varied colours, the same in every run.
 function getEntityId(name) {
-  return `entry-${NAMES.indexOf(name)}`;
+  return `entity-${NAMES.indexOf(name) + 1}`;
 }
 
 function addEntry({world, entities}, type, name, entry) {

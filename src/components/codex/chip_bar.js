@@ -5,13 +5,15 @@ import {SPACING} from '../../theme';
 
 // How much of the preceding chips stays in view before a selected one.
 const LEADING_WIDTH = 120;
+// A chip that ends before this offset is in view on any phone.
+const MIN_BAR_WIDTH = 320;
 
 /** One line of Chips that scrolls sideways over the screen's margins, and reveals the selected one. */
 export function ChipBar({style, children}) {
   const scrollRef = useRef(null);
 
-  function revealChip(chip, {x}) {
-    if (chip.props.isSelected) {
+  function revealChip(chip, {x, width}) {
+    if (chip.props.isSelected && x + width > MIN_BAR_WIDTH) {
       scrollRef.current?.scrollTo({x: Math.max(0, x - LEADING_WIDTH)});
     }
   }

@@ -16,10 +16,16 @@ const LABEL_PADDING = 12;
 const LABEL_HEIGHT = 20;
 // Among dots, names keep this distance so that the graph shows between them.
 const OVERVIEW_LABEL_GAP = 28;
-// The positions that an edge's label tries in turn: along the edge, then beside it.
-const EDGE_LABEL_SHIFTS = [0, -0.8, 0.8, -1.3, 1.3].flatMap(lineCount =>
-  [0.5, 0.42, 0.58].map(ratio => ({ratio, lineCount})),
-);
+// The positions that an edge's label tries in turn: on the edge, then above,
+// below or beside it. `offset` is in the label's own width and height.
+const EDGE_LABEL_SHIFTS = [
+  [0, 0],
+  [0, -0.8],
+  [0, 0.8],
+  [0.55, 0],
+  [-0.55, 0],
+  [0, -1.3],
+].flatMap(offset => [0.5, 0.42, 0.58].map(ratio => ({ratio, offset})));
 // A label may overlap the corners of the square around a round node.
 const NODE_BOX_RATIO = 0.85;
 const ARROW_BOX_SIZE = 14;
@@ -124,9 +130,9 @@ export function buildFrame({
     const width = getWidth(edge.label);
     const arrowBox = getArrowBox(from, to, diameter);
     const labelPoint = shifts
-      .map(({ratio, lineCount}) => ({
-        x: from.x + (to.x - from.x) * ratio,
-        y: from.y + (to.y - from.y) * ratio + lineCount * height,
+      .map(({ratio, offset: [offsetX, offsetY]}) => ({
+        x: from.x + (to.x - from.x) * ratio + offsetX * width,
+        y: from.y + (to.y - from.y) * ratio + offsetY * height,
       }))
       .find(
         point =>

@@ -9,7 +9,7 @@ const MAX_SCALE = 2;
 const MAX_NODE_DIAMETER = 56;
 const MIN_NODE_DIAMETER = 8;
 const NODE_DIAMETER_AT_FULL_SCALE = 62;
-const FIT_MARGIN = {x: 56, y: 64};
+const FIT_MARGIN = {side: 56, top: 34, bottom: 54};
 const EDGE_GAP = 4;
 const ARROW_LENGTH = 8;
 const NAME_HEIGHT = 23;
@@ -54,18 +54,23 @@ export function zoomViewport(viewport, factor, focus, size) {
   };
 }
 
-/** Returns the viewport that shows all `points` on a canvas of `size`, at most at full scale. */
-export function fitViewport(points, size) {
+/**
+ * Returns the viewport that shows all `points` on a canvas of `size` whose last
+ * `bottomInset` points are covered. It never exceeds full scale.
+ */
+export function fitViewport(points, size, bottomInset = 0) {
   const {left, right, top, bottom} = getBounds(points);
-  const scale = Math.min(
+  const bottomMargin = FIT_MARGIN.bottom + bottomInset;
+  const fittingScale = Math.min(
     1,
-    Math.max(1, size.width - 2 * FIT_MARGIN.x) / (right - left),
-    Math.max(1, size.height - 2 * FIT_MARGIN.y) / (bottom - top),
+    Math.max(1, size.width - 2 * FIT_MARGIN.side) / (right - left),
+    Math.max(1, size.height - FIT_MARGIN.top - bottomMargin) / (bottom - top),
   );
+  const scale = Math.max(MIN_SCALE, fittingScale);
   return {
     x: (left + right) / 2,
-    y: (top + bottom) / 2,
-    scale: Math.max(MIN_SCALE, scale),
+    y: (top + bottom + (bottomMargin - FIT_MARGIN.top) / scale) / 2,
+    scale,
   };
 }
 

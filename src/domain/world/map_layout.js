@@ -10,8 +10,8 @@ import {
 const LINK_LENGTH = 190;
 const NODE_CLEARANCE = 70;
 const REPULSION = -900;
-// The stronger horizontal pull gives the map the proportions of a phone.
-const CENTERING = {x: 0.085, y: 0.04};
+// A stronger pull along the short side gives the map the proportions of the screen.
+const CENTERING = {shortSide: 0.085, longSide: 0.04};
 const GRID_CELL = {width: 170, height: 140};
 const MIN_GRID_COLUMN_COUNT = 3;
 
@@ -59,10 +59,12 @@ function orderDepthFirst(pairs) {
 
 /**
  * Starts a deterministic force layout of the entities that `pairs` connect.
- * Those in the Map `fixedPositions` stay where they are. Call `step()`
+ * Those in the Map `fixedPositions` stay where they are, and `isWide` suits a
+ * screen in landscape. Call `step()`
  * LAYOUT_STEP_COUNT times; `getPositions()` returns a Map of the others.
  */
-export function createForceLayout(pairs, fixedPositions) {
+export function createForceLayout(pairs, fixedPositions, {isWide}) {
+  const {shortSide, longSide} = CENTERING;
   const freeIds = orderDepthFirst(pairs).filter(id => !fixedPositions.has(id));
   const radius = (LINK_LENGTH / 2) * Math.sqrt(freeIds.length);
   const freeNodes = freeIds.map((id, index) => {
@@ -86,8 +88,8 @@ export function createForceLayout(pairs, fixedPositions) {
     )
     .force('charge', forceManyBody().strength(REPULSION))
     .force('collide', forceCollide(NODE_CLEARANCE))
-    .force('x', forceX().strength(CENTERING.x))
-    .force('y', forceY().strength(CENTERING.y));
+    .force('x', forceX().strength(isWide ? longSide : shortSide))
+    .force('y', forceY().strength(isWide ? shortSide : longSide));
   return {
     step: () => simulation.tick(),
     getPositions: () =>

@@ -21,10 +21,14 @@ import {
 import {listEntityOptions} from '../../components/codex/entity_field';
 import {MapCanvas} from '../../components/codex/map/map_canvas';
 import {MapFilters} from '../../components/codex/map/map_filters';
-import {SelectionCard} from '../../components/codex/map/selection_card';
+import {
+  SELECTION_CARD_HEIGHT,
+  SelectionCard,
+} from '../../components/codex/map/selection_card';
 import {useMapGraph} from '../../components/codex/map/use_map_graph';
 import {RelationshipSheet} from '../../components/codex/relationship_sheet';
 import {useCreateEntity} from '../../components/codex/use_create_entity';
+import {useIsShortWindow} from '../../components/layout/use_is_short_window';
 
 // A larger world starts without its unconnected entities.
 const MAX_UNFILTERED_COUNT = 12;
@@ -35,6 +39,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
   const {world} = useStore().project;
   const sheets = useSheets();
   const createEntity = useCreateEntity();
+  const isShortWindow = useIsShortWindow();
   const canvasRef = useRef(null);
   const [size, setSize] = useState(null);
   const [selectedId, setSelectedId] = useState(entityId);
@@ -121,6 +126,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
           ref={canvasRef}
           {...graph}
           size={size}
+          bottomInset={isShown(selectedId) ? SELECTION_CARD_HEIGHT : 0}
           selectedId={selectedId}
           onSelect={setSelectedId}
           onMove={(id, point) => world.map.moveEntity(id, point)}
@@ -156,7 +162,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
   );
   const isCenter = filters.centerId === selectedId;
   return (
-    <Screen header={header}>
+    <Screen header={header} isTabBarHidden={isShortWindow}>
       {hasEntities && <MapFilters filters={filters} onChange={updateFilters} />}
       <View
         testID="relationship-map"

@@ -50,9 +50,9 @@ export class MapPositions {
     this.project.worldRecord.update(data => ({...data, mapPositions: {}}));
   }
 
-  /** Positions the entities that need it, around those that have a settled position. */
-  complete() {
-    this.runningLayout ??= this.runLayouts().finally(() => {
+  /** Positions the entities that need it, around those that have a settled position. `options` go to createForceLayout. */
+  complete(options = {}) {
+    this.runningLayout ??= this.runLayouts(options).finally(() => {
       this.runningLayout = null;
       this.setProgress(null);
     });
@@ -60,7 +60,7 @@ export class MapPositions {
   }
 
   // Entities may be added while a layout yields, which then needs another.
-  async runLayouts() {
+  async runLayouts(options) {
     while (!this.isComplete) {
       const {entities, relationships} = this.world;
       const settledPositions = new Map(
@@ -72,6 +72,7 @@ export class MapPositions {
       const newPositions = await this.runForceLayout(
         relationships.pairs,
         settledPositions,
+        options,
       );
       const gridPositions = layOutGrid(
         entities
@@ -86,11 +87,11 @@ export class MapPositions {
     }
   }
 
-  async runForceLayout(pairs, settledPositions) {
+  async runForceLayout(pairs, settledPositions, options) {
     if ([...getConnectedIds(pairs)].every(id => settledPositions.has(id))) {
       return new Map();
     }
-    const layout = createForceLayout(pairs, settledPositions);
+    const layout = createForceLayout(pairs, settledPositions, options);
     await processInTimeSlices(
       Array.from({length: LAYOUT_STEP_COUNT}),
       layout.step,

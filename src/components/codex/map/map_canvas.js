@@ -46,7 +46,7 @@ function DotGrid({size}) {
 
 /**
  * The pannable, zoomable map of `nodes` (`{id, name, entity, x, y}`) and
- * `edges`, which starts fitted to `size`. `onMove(entityId, point)` follows a
+ * `edges`, which starts fitted to `size` less `bottomInset`. `onMove(entityId, point)` follows a
  * drag. `ref` gets `fit()` and `reveal(entityId)`.
  */
 export function MapCanvas({
@@ -54,13 +54,14 @@ export function MapCanvas({
   nodes,
   edges,
   size,
+  bottomInset,
   selectedId,
   onSelect,
   onMove,
 }) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
-  const viewport = useMapViewport(() => fitViewport(nodes, size));
+  const viewport = useMapViewport(() => fitViewport(nodes, size, bottomInset));
   const {live, rendered, animateTo} = viewport;
   const [draggedId, setDraggedId] = useState(null);
   const draggedNode = nodes.find(({id}) => id === draggedId);
@@ -95,7 +96,7 @@ export function MapCanvas({
   });
 
   useImperativeHandle(ref, () => ({
-    fit: () => animateTo(fitViewport(nodes, size)),
+    fit: () => animateTo(fitViewport(nodes, size, bottomInset)),
     reveal(entityId) {
       const {x, y} = nodes.find(({id}) => id === entityId);
       animateTo({x, y, scale: Math.max(rendered.scale, REVEAL_SCALE)});

@@ -3,12 +3,17 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {SIZES, SPACING} from '../../../theme';
+import {SPACING} from '../../../theme';
 import {Card} from '../../cells/card';
 import {IconButton} from '../../controls/icon_button';
 import {joinDetails} from '../../formatting';
 import {useStore} from '../../store_context';
 import {EntityRow, openEntity} from '../entity_row';
+
+const MAX_WIDTH = 400;
+
+/** The height that the card covers at the bottom of the map. */
+export const SELECTION_CARD_HEIGHT = 68;
 
 /** Floats over the map for the selected `entity`: opens it, or shows only its neighbours. */
 export const SelectionCard = observer(function SelectionCard({
@@ -54,6 +59,6 @@ const styles = StyleSheet.create({
     bottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  card: {width: '100%', maxWidth: SIZES.sheet - 160},
+  card: {width: '100%', maxWidth: MAX_WIDTH},
   button: {marginHorizontal: SPACING.sm},
 });

@@ -1,4 +1,5 @@
 import {useEffect, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {buildEdges, filterGraph} from '../../../domain/world/map_graph';
 import {useStore} from '../../store_context';
@@ -17,13 +18,19 @@ export function useMapGraph(filters, selectedId) {
   const {pairs} = world.relationships;
   const {isComplete, positionsById} = world.map;
 
+  const {width, height} = useWindowDimensions();
+  const isWide = width > height;
+
   useEffect(() => {
     if (isComplete) {
       return undefined;
     }
-    const timer = setTimeout(() => world.map.complete(), LAYOUT_DELAY_MS);
+    const timer = setTimeout(
+      () => world.map.complete({isWide}),
+      LAYOUT_DELAY_MS,
+    );
     return () => clearTimeout(timer);
-  }, [isComplete, world]);
+  }, [isComplete, isWide, world]);
 
   const graph = useMemo(() => {
     const items = groups.flatMap(({type, entities}) =>
