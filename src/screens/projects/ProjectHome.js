@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Share from 'lucide-react-native/icons/share';
 import {observer} from 'mobx-react';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -63,6 +64,9 @@ const ProjectOverview = observer(function ProjectOverview() {
       onPress: () => openExport({format: 'zip'}),
     },
   ];
+
+  // The books appear first; the sections below them follow a frame later.
+  const isAfterFirstFrame = useDeferredValue(true, false);
 
   function openBook(book) {
     project.selectBook(book.id);
@@ -127,10 +131,12 @@ const ProjectOverview = observer(function ProjectOverview() {
           </Card>
         }
         ListFooterComponent={
-          <>
-            <WorldBibleTiles />
-            <QuickLinks />
-          </>
+          isAfterFirstFrame && (
+            <>
+              <WorldBibleTiles />
+              <QuickLinks />
+            </>
+          )
         }
       />
     </Screen>
