@@ -15,7 +15,8 @@ export function getEntityRow(scope, name) {
 
 /** Locates a field on an entity's page by the start of its text, such as "Age: 20". */
 export function getFieldRow(page, text) {
-  return page.getByLabel(new RegExp(`^${text}( ·|$)`)).filter({visible: true});
+  const name = new RegExp(`^${text}( ·|$)`);
+  return page.getByRole('button', {name}).or(page.getByRole('link', {name}));
 }
 
 /** From Projects; ends on the Codex of the sample series. */

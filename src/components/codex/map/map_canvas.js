@@ -150,7 +150,7 @@ export function MapCanvas({
           )}
         </View>
       </GestureDetector>
-      <Card style={styles.zoomButtons}>
+      <Card style={[styles.zoomButtons, {bottom: bottomInset + SPACING.sm}]}>
         <IconButton
           icon={Plus}
           size={18}
@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
   surface: {flex: 1, overflow: 'hidden'},
   grid: {position: 'absolute', pointerEvents: 'none'},
   layer: {flex: 1},
-  zoomButtons: {position: 'absolute', top: SPACING.xs, right: SPACING.screen},
+  zoomButtons: {position: 'absolute', right: SPACING.screen},
 });
