@@ -4,6 +4,7 @@ import {
   getNoticeMessages,
   getScenePath,
   getSceneTitles,
+  getWarningCodes,
   readSceneText,
   readSnapshots,
   restartApp,
@@ -12,9 +13,6 @@ import {
 
 const BOOK_PATH = 'Projects/Saga/books/book-1';
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-const getWarningCodes = project =>
-  project.warnings.map(warning => warning.code);
 
 afterEach(() => jest.useRealTimers());
 
@@ -181,6 +179,21 @@ describe('missing files', () => {
       {label: 'Kept', body: 'A'},
     ]);
     expect(project.trash.items).toEqual([]);
+  });
+
+  test('keep their changes over time until they return', async () => {
+    const {store, project, sceneId, returnFile} = await removeMiddleScene();
+    const change = {id: 'c', anchorKind: 'scene', anchorId: sceneId};
+    project.entities.add({
+      id: 'ilse',
+      typeId: 'character',
+      name: 'Ilse',
+      changes: [{...change, values: {age: 30}}],
+    });
+    await store.rescan();
+    await returnFile();
+    await store.rescan();
+    expect(project.trash.getAnchoredChanges(sceneId)).toMatchObject([{change}]);
   });
 
   test('can be restored from their newest snapshot', async () => {

@@ -113,3 +113,7 @@ export function getSceneTitles(project) {
 export function getNoticeMessages(store) {
   return store.notices.items.map(notice => notice.message);
 }
+
+export function getWarningCodes(project) {
+  return project.warnings.map(warning => warning.code);
+}

@@ -1,3 +1,4 @@
+import {FILE_ERROR, FileError} from '../../src/storage/file_error';
 import {restartApp} from './app';
 
 /**
@@ -25,4 +26,22 @@ export async function runWithEachFault(originalStore, type, operate, check) {
     }
     await check(store);
   }
+}
+
+/**
+ * Rejects each `method` call of `projectFs` whose path matches `pathPattern`
+ * with IO_ERROR, at most `maxCount` times. Returns a function that ends the fault.
+ */
+export function failCalls(projectFs, method, pathPattern, maxCount = Infinity) {
+  const callMethod = projectFs[method];
+  let failureCount = 0;
+  projectFs[method] = async (path, ...parameters) => {
+    if (pathPattern.test(path) && failureCount++ < maxCount) {
+      throw new FileError(FILE_ERROR.IO_ERROR, path);
+    }
+    return callMethod(path, ...parameters);
+  };
+  return () => {
+    projectFs[method] = callMethod;
+  };
 }

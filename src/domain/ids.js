@@ -10,3 +10,8 @@ export const createId = customAlphabet(
 export function indexById(items) {
   return new Map(items.map(item => [item.id, item]));
 }
+
+/** Returns the `id` of each item. */
+export function getIds(items) {
+  return items.map(item => item.id);
+}

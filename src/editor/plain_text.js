@@ -18,6 +18,13 @@ export function extractPlainText(markdown) {
     .join(BLOCK_SEPARATOR);
 }
 
+/** Returns the word count of one block of parseBody. */
+export function countBlockWords({style, runs}) {
+  return style === 'sceneBreak'
+    ? 0
+    : countWords(joinRuns(runs.filter(run => !run.footnote)));
+}
+
 /** Returns the word count of a body, without markup, scene breaks or footnotes. */
 export function countMarkdownWords(markdown) {
   const hasSyntax =
@@ -27,7 +34,6 @@ export function countMarkdownWords(markdown) {
     return countWords(markdown);
   }
   return parseBody(markdown)
-    .filter(block => block.style !== 'sceneBreak')
-    .map(block => countWords(joinRuns(block.runs.filter(run => !run.footnote))))
+    .map(countBlockWords)
     .reduce((total, wordCount) => total + wordCount, 0);
 }

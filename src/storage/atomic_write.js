@@ -1,5 +1,5 @@
 import {createId} from '../domain/ids';
-import {FILE_ERROR} from './file_error';
+import {FILE_ERROR, ignoreFileError} from './file_error';
 import {hashText} from './hash';
 import {getFileName, getParentPath, joinPath} from './paths';
 import {PENDING_DIRECTORY} from './project_layout';
@@ -36,7 +36,7 @@ export async function writeAtomically(projectFs, rootPath, path, text) {
   try {
     await projectFs.write(tempPath, text);
   } catch (error) {
-    await projectFs.remove(tempPath);
+    await projectFs.remove(tempPath).catch(ignoreFileError);
     throw error;
   }
   await replaceFile(projectFs, tempPath, joinPath(rootPath, path));
@@ -64,7 +64,9 @@ export async function recoverPendingWrites(directory, keepText) {
       continue;
     }
     const targetPath = getParentPath(path).slice(PENDING_DIRECTORY.length + 1);
-    const target = await directory.readIfPossible(targetPath);
+    const target = await directory.readIfPossible(targetPath, {
+      allowsIoError: true,
+    });
     if (target.isMissing) {
       await directory.move(path, targetPath);
     } else if (target.text !== text) {

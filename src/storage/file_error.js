@@ -27,3 +27,10 @@ export async function catchNotFound(promise, fallbackValue) {
     throw error;
   }
 }
+
+/** A rejection handler for a step that may fail with no harm. Rethrows other errors. */
+export function ignoreFileError(error) {
+  if (!(error instanceof FileError)) {
+    throw error;
+  }
+}

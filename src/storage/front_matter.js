@@ -5,7 +5,7 @@ const LINE_ENDING = /\r\n|\n|\r/;
 const LINE = /[^\r\n]*(?:\r\n|\n|\r)/g;
 const OPENING_FENCE = /^\uFEFF?(?:[ \t]*[\r\n])*---[ \t]*(?:\r\n|\n|\r)/;
 const CLOSING_FENCE = /^(?:---|\.\.\.)[ \t]*(?:\r\n|\n|\r|$)/m;
-const STARTS_WITH_KEY = /^(?:\s*#.*)*\s*[\w-]+[ \t]*:/;
+const STARTS_WITH_KEY = /^(?:\s*#.*[\r\n])*\s*[\w-]+[ \t]*:/;
 
 // The failsafe schema reads every scalar as a string, so `id: 012` keeps its zero.
 function parseMapping(yaml) {

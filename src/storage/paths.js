@@ -22,6 +22,19 @@ export function getPathKey(path) {
   return path.normalize('NFC').toLowerCase();
 }
 
+export function isSamePath(leftPath, rightPath) {
+  return (
+    leftPath === rightPath || getPathKey(leftPath) === getPathKey(rightPath)
+  );
+}
+
+/** Returns `path` if the Set `listedPaths` has it, else another spelling of it, if any. */
+export function findListedPath(path, listedPaths) {
+  return listedPaths.has(path)
+    ? path
+    : [...listedPaths].find(listedPath => isSamePath(listedPath, path));
+}
+
 export function isInsideDirectory(path, directoryPath) {
   return path.startsWith(`${directoryPath}/`);
 }

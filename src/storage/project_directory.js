@@ -73,17 +73,32 @@ export class ProjectDirectory {
     return joinPath(directoryPath, findFreeName(stem, extension, takenNames));
   }
 
+  /** Retries an IO_ERROR once, because callers treat the file as unreadable. */
   async read(path) {
-    return this.projectFs.read(this.resolvePath(path));
+    const resolvedPath = this.resolvePath(path);
+    try {
+      return await this.projectFs.read(resolvedPath);
+    } catch (error) {
+      if (error.code !== FILE_ERROR.IO_ERROR) {
+        throw error;
+      }
+      return this.projectFs.read(resolvedPath);
+    }
   }
 
-  /** Returns `{text, isMissing}`; `text` is null if the file is missing or not UTF-8. */
-  async readIfPossible(path) {
+  /**
+   * Returns `{text, isMissing}`; `text` is null if the file is missing or not
+   * UTF-8, and with `allowsIoError` also if it cannot be read.
+   */
+  async readIfPossible(path, {allowsIoError = false} = {}) {
     try {
       return {text: await this.read(path), isMissing: false};
     } catch (error) {
       const isMissing = error.code === FILE_ERROR.NOT_FOUND;
-      if (isMissing || error.code === FILE_ERROR.INVALID_ENCODING) {
+      const isUnreadable =
+        error.code === FILE_ERROR.INVALID_ENCODING ||
+        (allowsIoError && error.code === FILE_ERROR.IO_ERROR);
+      if (isMissing || isUnreadable) {
         return {text: null, isMissing};
       }
       throw error;

@@ -3,7 +3,13 @@ import {createId} from '../domain/ids';
 import {catchNotFound} from './file_error';
 import {createDisplayStem, findFreeName} from './file_names';
 import {hashText} from './hash';
-import {getFileName, isHiddenName, joinPath, sortByPath} from './paths';
+import {
+  getFileName,
+  isHiddenName,
+  isSamePath,
+  joinPath,
+  sortByPath,
+} from './paths';
 import {ProjectDirectory} from './project_directory';
 import {
   DELETED_PROJECTS_DIRECTORY,
@@ -62,6 +68,20 @@ export async function findFreeProjectPath(projectFs, name) {
     PROJECTS_DIRECTORY,
     findFreeName(createDisplayStem(name), '', takenNames),
   );
+}
+
+/** Whether the directory at `rootPath` has the name that Deckle gives project `name`. */
+export function isNamedAfterProject(rootPath, name) {
+  return isSamePath(getFileName(rootPath), createDisplayStem(name));
+}
+
+/** Renames the ProjectDirectory `directory` after the project's `name`. */
+export async function renameProjectDirectory(directory, name) {
+  if (!isNamedAfterProject(directory.rootPath, name)) {
+    const rootPath = await findFreeProjectPath(directory.projectFs, name);
+    await directory.projectFs.rename(directory.rootPath, rootPath);
+    directory.rootPath = rootPath;
+  }
 }
 
 /**

@@ -1,17 +1,43 @@
-import {getFileName, getFileStem, getParentPath, isHiddenName} from './paths';
+import {
+  getFileName,
+  getFileStem,
+  getParentPath,
+  isHiddenName,
+  joinPath,
+} from './paths';
 import {parseRecord} from './record_text';
 
 const RECOVERED_SUFFIX = '.recovered.json';
 const COPY_NAME = /\.(recovered|conflict(-\d+)?)\.json$/i;
 
 /** Whether `name` is a record, and not a recovered or conflict copy of one. */
-export function isRecordName(name) {
+function isRecordName(name) {
   return /\.json$/i.test(name) && !isHiddenName(name) && !COPY_NAME.test(name);
 }
 
-/** Returns the path of the record that the recovered copy at `path` stands in for. */
-export function getOriginalPath(path) {
-  return path.replace(/\.recovered\.json$/, '.json');
+/**
+ * Lists the records in `directoryPath`. `signaturesByPath` has a value that
+ * changes with a record's file or its recovered copy, and `recoveredPaths` has
+ * the records with such a copy.
+ */
+export async function listRecordFiles(directory, directoryPath) {
+  const signaturesByPath = new Map();
+  const recoveredPaths = new Set();
+  for (const file of await directory.list(directoryPath)) {
+    const recordName = file.name.replace(/\.recovered\.json$/, '.json');
+    if (!file.isDirectory && isRecordName(recordName)) {
+      const path = joinPath(directoryPath, recordName);
+      const signature = `${file.size}/${file.modifiedTime}`;
+      signaturesByPath.set(
+        path,
+        (signaturesByPath.get(path) ?? '') + signature,
+      );
+      if (recordName !== file.name) {
+        recoveredPaths.add(path);
+      }
+    }
+  }
+  return {signaturesByPath, recoveredPaths};
 }
 
 function findConflictPath(directory, path) {
@@ -27,9 +53,9 @@ export async function writeConflictCopy(directory, path, text) {
 }
 
 /**
- * One JSON record on disk. A damaged file is never overwritten: the record is
- * kept in `<name>.recovered.json` until the file is repaired or deleted.
- * Call its methods inside the project's write queue.
+ * One JSON record on disk. A damaged or unreadable file is never overwritten:
+ * the record is kept in `<name>.recovered.json` until the file is repaired or
+ * deleted. Call its methods inside the project's write queue.
  */
 export class RecordFile {
   /** The text that the app last read or wrote; any other text is an outside change. */
@@ -63,6 +89,7 @@ export class RecordFile {
 
   /** Writes `text`. Returns the name of the conflict copy, if one was needed. */
   async write(text) {
+    const wasDamaged = this.isDamaged;
     const file = await this.read();
     const hasConflict = file.data !== null && file.text !== this.attemptedText;
     const conflictName = hasConflict
@@ -77,10 +104,23 @@ export class RecordFile {
     );
     this.knownText = text;
     this.attemptedText = null;
-    if (!this.isDamaged && file.path === this.recoveredPath) {
+    if (!this.isDamaged && (wasDamaged || file.path === this.recoveredPath)) {
       await this.directory.remove(this.recoveredPath);
     }
     return conflictName;
+  }
+
+  /**
+   * Turns the recovered copy of a repaired file into a conflict copy, and
+   * returns its name. Returns null if there is no recovered copy.
+   */
+  async convertRecoveredCopy() {
+    if (!(await this.directory.exists(this.recoveredPath))) {
+      return null;
+    }
+    const copyPath = await findConflictPath(this.directory, this.path);
+    await this.directory.move(this.recoveredPath, copyPath);
+    return getFileName(copyPath);
   }
 
   /** Removes the record. A file that is damaged or changed outside becomes a conflict copy. */
@@ -99,7 +139,9 @@ export class RecordFile {
   }
 
   async readFile(path) {
-    const {text, isMissing} = await this.directory.readIfPossible(path);
+    const {text, isMissing} = await this.directory.readIfPossible(path, {
+      allowsIoError: true,
+    });
     const isKnown = text !== null && text === this.knownText;
     const data = isKnown ? null : parseRecord(this.schema, text);
     return {path, text, data, isMissing, isValid: isKnown || data !== null};

@@ -1,3 +1,4 @@
+import {hashText} from './hash';
 import {joinPath} from './paths';
 import {CACHE_DIRECTORY} from './project_layout';
 
@@ -6,18 +7,24 @@ const INDEX_FILE = joinPath(CACHE_DIRECTORY, 'scenes.json');
 const SUMMARY_FILE = joinPath(CACHE_DIRECTORY, 'summary.json');
 
 // The cache is disposable: a failed read or write only costs a slower start.
+// Its values are used without validation, so a checksum guards against edits.
+
+const computeChecksum = value => hashText(JSON.stringify(value));
 
 async function readCacheFile(directory, path) {
   try {
-    const {version, value} = JSON.parse(await directory.read(path));
-    return version === CACHE_VERSION ? value : null;
+    const {version, checksum, value} = JSON.parse(await directory.read(path));
+    const isValid =
+      version === CACHE_VERSION && checksum === computeChecksum(value);
+    return isValid ? value : null;
   } catch {
     return null;
   }
 }
 
 async function writeCacheFile(directory, path, value) {
-  const text = JSON.stringify({version: CACHE_VERSION, value});
+  const checksum = computeChecksum(value);
+  const text = JSON.stringify({version: CACHE_VERSION, checksum, value});
   await directory.projectFs
     .write(directory.resolvePath(path), text)
     .catch(() => {});

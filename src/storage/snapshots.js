@@ -1,5 +1,6 @@
 import {AppError} from '../domain/app_error';
 import {countMarkdownWords} from '../editor/plain_text';
+import {ignoreFileError} from './file_error';
 import {encodeId} from './file_names';
 import {hashText} from './hash';
 import {joinPath} from './paths';
@@ -93,7 +94,9 @@ export class SceneSnapshots {
     });
     for (const oldEntry of entries.slice(MAX_SNAPSHOT_COUNT - 1)) {
       if (!oldEntry.isLabelled) {
-        await this.directory.remove(this.getPath(oldEntry));
+        await this.directory
+          .remove(this.getPath(oldEntry))
+          .catch(ignoreFileError);
       }
     }
   }
@@ -158,7 +161,9 @@ export class SceneSnapshots {
   }
 
   async readFile(path) {
-    const {text} = await this.directory.readIfPossible(path);
+    const {text} = await this.directory.readIfPossible(path, {
+      allowsIoError: true,
+    });
     return parseRecord(snapshotSchema, text);
   }
 

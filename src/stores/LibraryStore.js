@@ -3,6 +3,7 @@ import {AppError} from '../domain/app_error';
 import {getDefaultSwatch} from '../domain/colors';
 import {parseName} from '../domain/names';
 import {getExpiryTime} from '../domain/retention';
+import {ignoreFileError} from '../storage/file_error';
 import {ProjectDirectory} from '../storage/project_directory';
 import {PROJECT_FILE} from '../storage/project_layout';
 import {
@@ -11,6 +12,7 @@ import {
   deriveProjectId,
   describeProject,
   findFreeProjectPath,
+  isNamedAfterProject,
   listDeletedProjects,
   listProjectPaths,
   moveToDeletedProjects,
@@ -121,7 +123,11 @@ export class LibraryStore {
 
   async load() {
     const rootPaths = await listProjectPaths(this.projectFs);
-    await Promise.all(rootPaths.map(path => this.recoverProjectFile(path)));
+    await Promise.all(
+      rootPaths.map(path =>
+        this.recoverProjectFile(path).catch(ignoreFileError),
+      ),
+    );
     const descriptions = this.assignIds(
       await Promise.all(
         rootPaths.map(path => describeProject(this.projectFs, path)),
@@ -142,7 +148,7 @@ export class LibraryStore {
       !this.findLoadedProject(rootPath) &&
       !(await directory.exists(PROJECT_FILE))
     ) {
-      await recoverProject(directory).catch(() => {});
+      await recoverProject(directory);
     }
   }
 
@@ -160,12 +166,22 @@ export class LibraryStore {
     const {loadedProjects} = this.root;
     const findOwner = ({rootPath}) => this.findLoadedProject(rootPath);
     const takenIds = new Set(descriptions.map(item => findOwner(item)?.id));
-    const results = descriptions.map(description => {
+    // Of two directories with one id, the one named after the project keeps it.
+    const getRank = ({rootPath, name}) =>
+      Number(!isNamedAfterProject(rootPath, name));
+    const wasCopy = ({rootPath}) =>
+      this.descriptions.some(
+        other => other.rootPath === rootPath && other.isCopy,
+      );
+    const rankedDescriptions = [...descriptions].sort(
+      (left, right) => getRank(left) - getRank(right),
+    );
+    const results = rankedDescriptions.map(description => {
       const owner = findOwner(description);
       if (owner) {
         return {...description, id: owner.id};
       }
-      if (takenIds.has(description.id)) {
+      if (takenIds.has(description.id) || wasCopy(description)) {
         const id = deriveProjectId(description.rootPath);
         return {...description, id, isCopy: true};
       }
@@ -191,7 +207,7 @@ export class LibraryStore {
     for (const project of await listDeletedProjects(this.projectFs)) {
       const expiresAt = getExpiryTime(project.deletedAt);
       if (expiresAt <= Date.now()) {
-        await this.projectFs.remove(project.rootPath);
+        await this.projectFs.remove(project.rootPath).catch(ignoreFileError);
       } else {
         projects.push({...project, expiresAt});
       }

@@ -1,4 +1,5 @@
 import {createId} from '../domain/ids';
+import {ignoreFileError} from '../storage/file_error';
 import {isContainedPath, isInsideDirectory, joinPath} from '../storage/paths';
 import {IMAGES_DIRECTORY} from '../storage/project_layout';
 
@@ -35,7 +36,9 @@ export class ProjectImages {
   removeImage(imagePath) {
     const {queue, directory} = this.project;
     if (isImagePath(imagePath)) {
-      queue.submitOrdered(() => directory.remove(imagePath));
+      queue.submitOrdered(() =>
+        directory.remove(imagePath).catch(ignoreFileError),
+      );
     }
   }
 

@@ -2,8 +2,9 @@ import {action, computed, makeObservable, observableRef} from 'mobx';
 import {parse} from 'valibot';
 import {parseName} from '../domain/names';
 import {i18n} from '../locales';
-import {createDisplayStem, createSlug, encodeId} from '../storage/file_names';
-import {getFileName, getFileStem, getPathKey} from '../storage/paths';
+import {ignoreFileError} from '../storage/file_error';
+import {createSlug, encodeId} from '../storage/file_names';
+import {getFileStem} from '../storage/paths';
 import {ProjectDirectory} from '../storage/project_directory';
 import {
   COMMENTS_DIRECTORY,
@@ -14,7 +15,7 @@ import {
 } from '../storage/project_layout';
 import {
   createProjectData,
-  findFreeProjectPath,
+  renameProjectDirectory,
 } from '../storage/project_library';
 import {recoverProject} from '../storage/project_recovery';
 import {
@@ -34,6 +35,8 @@ import {BookRecords} from './manuscript/BookRecords';
 import {ManuscriptStore} from './manuscript/ManuscriptStore';
 import {SceneFiles} from './manuscript/SceneFiles';
 import {SceneIndex} from './manuscript/SceneIndex';
+import {SceneReader} from './manuscript/SceneReader';
+import {SceneWriter} from './manuscript/SceneWriter';
 import {PlanStore} from './plan/PlanStore';
 import {listProjectWarnings} from './project_warnings';
 import {ProjectImages} from './ProjectImages';
@@ -65,6 +68,8 @@ export class ProjectStore {
     );
     this.createRecords(description);
     this.sceneFiles = new SceneFiles(this);
+    this.sceneReader = new SceneReader(this);
+    this.sceneWriter = new SceneWriter(this);
     this.sceneIndex = new SceneIndex(this);
     this.bookRecords = new BookRecords(this);
     this.manuscript = new ManuscriptStore(this);
@@ -164,14 +169,10 @@ export class ProjectStore {
       await this.projectRecord.load();
     });
     this.projectRecord.update(data => ({...data, name}));
-    await queue.submitOrdered(async () => {
-      const directoryName = getFileName(directory.rootPath);
-      if (getPathKey(directoryName) !== getPathKey(createDisplayStem(name))) {
-        const rootPath = await findFreeProjectPath(directory.projectFs, name);
-        await directory.projectFs.rename(directory.rootPath, rootPath);
-        directory.rootPath = rootPath;
-      }
-    });
+    // A directory that keeps its old name must not hold back later saves.
+    await queue.submitOrdered(() =>
+      renameProjectDirectory(directory, name).catch(ignoreFileError),
+    );
   }
 
   /** Writes everything that is unsaved, with no timer on the way. Never rejects. */

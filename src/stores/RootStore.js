@@ -22,6 +22,8 @@ class RootStore {
   loadedProjects = [];
   /** `{completedCount, totalCount}` while a project's index is rebuilt. */
   openingProgress = null;
+  /** The project that is about to become `project`, or null. */
+  openingProject = null;
   lastOpening = Promise.resolve();
 
   constructor(services) {
@@ -85,6 +87,7 @@ class RootStore {
 
   /** Saves and unloads a project. Rejects, and keeps it, if it cannot be saved. */
   async closeProject(id) {
+    await this.lastOpening;
     const project = this.loadedProjects.find(other => other.id === id);
     if (!project) {
       return;
@@ -138,7 +141,9 @@ class RootStore {
 
   releaseSavedProjects() {
     this.loadedProjects = this.loadedProjects.filter(
-      project => project === this.project || project.hasUnsavedChanges,
+      project =>
+        [this.project, this.openingProject].includes(project) ||
+        project.hasUnsavedChanges,
     );
   }
 
@@ -150,10 +155,12 @@ class RootStore {
     await previousProject?.waitUntilIdle();
     await previousProject?.flush();
     const project = this.acquireProject(id);
+    this.openingProject = project;
     try {
       await this.loadProject(project);
       this.setProject(project);
     } finally {
+      this.openingProject = null;
       this.setOpeningProgress(null);
       this.releaseSavedProjects();
     }

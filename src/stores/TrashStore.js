@@ -1,7 +1,9 @@
-import {action, computed, makeObservable, runInAction} from 'mobx';
+import {action, computed, makeObservable} from 'mobx';
 import {AppError} from '../domain/app_error';
+import {getIds} from '../domain/ids';
 import {flattenNode} from '../domain/manuscript_edits';
 import {getExpiryTime} from '../domain/retention';
+import {ignoreFileError} from '../storage/file_error';
 import {encodeId} from '../storage/file_names';
 import {getFileStem} from '../storage/paths';
 import {TRASH_DIRECTORY} from '../storage/project_layout';
@@ -15,6 +17,11 @@ import {
   relocateScenes,
 } from './manuscript/scene_locations';
 import {
+  detachNode,
+  ensureUnsortedChapter,
+  insertChildren,
+} from './manuscript/stored_nodes';
+import {
   createEntityItem,
   createNodeItem,
   findRestoreParent,
@@ -22,8 +29,6 @@ import {
 } from './manuscript/trash_items';
 import {purgeTrashItem} from './manuscript/trash_purge';
 import {RecordCollection} from './records/RecordCollection';
-
-const getIds = nodes => nodes.map(node => node.id);
 
 /**
  * Recently deleted. A delete writes the trash item, moves the files, and then
@@ -42,6 +47,7 @@ export class TrashStore {
       items: computed,
       deleteNode: action,
       deleteEntity: action,
+      repairItem: action,
       restoreNode: action,
       restoreMissingScene: action,
     });
@@ -79,15 +85,17 @@ export class TrashStore {
     const node = manuscript.requireNode(id);
     manuscript.assertRemovable(node);
     documents.leaveAll();
-    this.records.add(createNodeItem(manuscript, node));
+    this.records.add(createNodeItem(this.project, node));
     moveScenesToTrash(this.project, getIds(node.scenes));
     if (node.kind !== 'book') {
-      manuscript.detachNode(node);
+      detachNode(this.project, node);
       return;
     }
     node.record.remove();
     queue.submitOrdered(() =>
-      directory.removeIfEmpty(getBookDirectory(node.record)),
+      directory
+        .removeIfEmpty(getBookDirectory(node.record))
+        .catch(ignoreFileError),
     );
     this.project.projectRecord.update(data => ({
       ...data,
@@ -130,19 +138,18 @@ export class TrashStore {
 
   /** Gives the missing scene of `id` a new file that holds `body`. */
   restoreMissingScene(id, body) {
-    const {manuscript, sceneFiles} = this.project;
     const item = this.requireItem(id);
     const [summary] = item.scenes;
-    const chapter = findRestoreParent(manuscript, item);
+    const chapter = findRestoreParent(this.project, item);
     const filePath = createScenePath(chapter, summary.title);
-    sceneFiles.create(id, filePath, getSceneFields(summary), body);
-    reinsertNode(manuscript, item);
+    this.project.sceneFiles.create(id, filePath, getSceneFields(summary), body);
+    reinsertNode(this.project, item);
     this.records.remove(id);
   }
 
   /** Undoes each delete, and finishes each restore, that a crash interrupted. */
   async repairInterruptedItems() {
-    const {manuscript, entities, directory, sceneFiles} = this.project;
+    const {manuscript, entities, directory} = this.project;
     const isInProject = ({id}) => manuscript.getNode(id) || entities.get(id);
     for (const item of this.records.values.filter(isInProject)) {
       const trashedScenes = [];
@@ -151,13 +158,27 @@ export class TrashStore {
           trashedScenes.push(scene);
         }
       }
-      runInAction(() => {
-        trashedScenes.forEach(scene =>
-          sceneFiles.setEntry(scene.id, createTrashedEntry(scene)),
-        );
-        this.finishRestore(item, trashedScenes);
-      });
+      if (this.records.get(item.id) === item) {
+        this.repairItem(item, trashedScenes);
+      }
     }
+  }
+
+  repairItem(item, trashedScenes) {
+    const {project} = this;
+    const {manuscript, sceneFiles} = project;
+    for (const scene of trashedScenes) {
+      const entry = createTrashedEntry(scene);
+      sceneFiles.setEntry(scene.id, entry);
+      // An older book.json can list the node without its newer scenes.
+      if (!manuscript.getScene(scene.id)) {
+        const bookId = manuscript.getNode(item.id)?.book.id;
+        insertChildren(project, ensureUnsortedChapter(project, bookId), [
+          {id: scene.id, filePath: entry.filePath},
+        ]);
+      }
+    }
+    this.finishRestore(item, trashedScenes);
   }
 
   restoreNode(item) {
@@ -168,7 +189,7 @@ export class TrashStore {
       .forEach(scene =>
         sceneFiles.setEntry(scene.id, createTrashedEntry(scene)),
       );
-    reinsertNode(manuscript, item);
+    reinsertNode(this.project, item);
     this.finishRestore(item, scenes);
   }
 

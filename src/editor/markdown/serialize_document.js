@@ -4,8 +4,9 @@ import {writeBlock, writeDefinition} from './block_writer';
 import {appendRun, areRunsEqual} from './inline_runs';
 import {isDefinitionContinuation} from './source_blocks';
 
-// With the u flag this matches only half a pair, which UTF-8 cannot encode.
-const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+// With the u flag this matches only half a surrogate pair, which UTF-8 cannot
+// encode. A NUL would make the file read as UTF-16.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/gu;
 const BLANK_LINE_GAP = /\n[^\n]*\n|\r[^\r]*\r/;
 
 const readBlockNode = memoizeByIdentity(node => {
@@ -47,7 +48,10 @@ function createOriginalChunk(sourceIndex, source) {
 
 function createEditedChunk(markdown, sourceIndex, source) {
   return {
-    markdown: markdown.replace(LONE_SURROGATE, '\ufffd').split('\n').join(source.lineEnding),
+    markdown: markdown
+      .replace(UNSTORABLE_CHARACTER, '\ufffd')
+      .split('\n')
+      .join(source.lineEnding),
     sourceIndex,
     isOriginal: false,
   };

@@ -1,5 +1,4 @@
-import {joinRuns} from '../../editor/plain_text';
-import {countWords} from '../../editor/word_count';
+import {countBlockWords} from '../../editor/plain_text';
 import {getHeadingTitle} from './titles';
 
 const HEADING_LEVELS = [1, 2, 3, 4, 5, 6];
@@ -34,12 +33,6 @@ function findHeadingRanges(blocks) {
     findRanges(blocks, block => isHeading(block) && block.level <= level),
   );
   return rangesByLevel.find(ranges => ranges.length > 1) ?? [];
-}
-
-function countBlockWords(block) {
-  return isSceneBreak(block)
-    ? 0
-    : countWords(joinRuns(block.runs.filter(run => !run.footnote)));
 }
 
 /**

@@ -43,6 +43,10 @@ export class DocumentStore {
     return document;
   }
 
+  hasUnsavedScene(sceneId) {
+    return this.sceneDocuments.get(sceneId)?.hasUnsavedText ?? false;
+  }
+
   leaveAll() {
     this.allDocuments.forEach(document => document.leave());
   }
@@ -73,9 +77,9 @@ export class DocumentStore {
   }
 
   async loadScene(sceneId) {
-    const {manuscript, sceneFiles, comments, root} = this.project;
+    const {manuscript, sceneFiles, sceneReader, comments, root} = this.project;
     const scene = manuscript.requireNode(sceneId, 'scene');
-    const file = scene.isReadOnly ? {} : await sceneFiles.read(sceneId);
+    const file = scene.isReadOnly ? {} : await sceneReader.read(sceneId);
     const newBody = sceneFiles.unsavedBodies.get(sceneId);
     if (!file && newBody === undefined) {
       throw new AppError('sceneFileMissing', {title: scene.title});

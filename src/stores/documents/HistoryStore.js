@@ -98,14 +98,14 @@ export class HistoryStore {
   }
 
   async checkRecoveryCopy(sceneId) {
-    const {documents, manuscript, sceneFiles} = this.project;
+    const {documents, manuscript, sceneReader} = this.project;
     const document = documents.sceneDocuments.get(sceneId);
     if (document) {
       await document.historyWriter.checkRecoveryCopy();
       return;
     }
     const body = manuscript.getScene(sceneId)
-      ? await sceneFiles.readBody(sceneId)
+      ? await sceneReader.readBody(sceneId)
       : null;
     await this.getSnapshots(sceneId).promoteRecoveryCopy(body);
   }

@@ -59,12 +59,18 @@ export class SceneDocument extends TextDocument {
         snapshotEditCount = this.editCount;
         await this.historyWriter.addSnapshot(this.getContent(), label);
       } while (snapshotEditCount !== this.editCount);
-      this.buffer.replaceContent(content);
-      this.markEdited();
-      this.historyWriter.recordRestore();
+      this.replaceContent(content);
     });
+    await this.project.queue.flush();
+  }
+
+  /** Replaces the text and queues its save. The caller takes a snapshot first. */
+  replaceContent(content) {
+    this.buffer.replaceContent(content);
+    this.markEdited();
     this.setReadOnly(false);
-    await this.save();
+    this.historyWriter.recordReplacement();
+    this.save();
   }
 
   /** Shows the file's text if it changed outside. Call it inside the write queue. */
@@ -79,7 +85,7 @@ export class SceneDocument extends TextDocument {
     const {isReadOnly} = scene;
     const body = isReadOnly
       ? null
-      : await this.project.sceneFiles.readBody(this.sceneId);
+      : await this.project.sceneReader.readBody(this.sceneId);
     if (body !== this.savedBody) {
       await this.historyWriter.keepContent(this.getContent());
     }
@@ -95,8 +101,11 @@ export class SceneDocument extends TextDocument {
       this.savedBody = body;
     }
     this.setReadOnly(isReadOnly);
-    this.savedComments = comments;
-    this.knownHash = hash;
+    // A file that could not be read is tried again by the next scan.
+    if (body !== null || isReadOnly) {
+      this.savedComments = comments;
+      this.knownHash = hash;
+    }
   }
 
   async writeFile() {
@@ -105,7 +114,7 @@ export class SceneDocument extends TextDocument {
     const {markdown, comments} = this.getContent();
     const {wordCount} = this.buffer.statistics;
     let isOnlyFileChanged = false;
-    await this.project.sceneFiles.write(this.sceneId, async diskBody => {
+    await this.project.sceneWriter.write(this.sceneId, async diskBody => {
       const knownBodies = [null, this.savedBody, this.attemptedBody, markdown];
       const hasFileChanged = !knownBodies.includes(diskBody);
       isOnlyFileChanged = hasFileChanged && markdown === this.savedBody;
@@ -139,7 +148,11 @@ export class SceneDocument extends TextDocument {
 
   saveComments(comments) {
     const {project, sceneId} = this;
-    if (!compareStructural(comments, getStoredComments(project, sceneId))) {
+    const storedComments = getStoredComments(project, sceneId);
+    if (!compareStructural(comments, storedComments)) {
+      if (!compareStructural(storedComments, this.savedComments)) {
+        project.comments.recordsById.get(sceneId)?.markConflict();
+      }
       project.comments.add({
         ...project.comments.get(sceneId),
         id: sceneId,

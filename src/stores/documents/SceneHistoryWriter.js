@@ -2,11 +2,16 @@ import {SceneSnapshots} from '../../storage/snapshots';
 
 export const SNAPSHOT_INTERVAL_MS = 10 * 60 * 1000;
 
+// In either direction, because the clock can be set back.
+function isWithinInterval(time, otherTime) {
+  return Math.abs(time - otherTime) < SNAPSHOT_INTERVAL_MS;
+}
+
 /** Decides when an open scene gets a snapshot or a recovery copy, and writes them. */
 export class SceneHistoryWriter {
   /** Text from before an edit. It is written before the edited text is. */
   pendingSnapshots = [];
-  nextSnapshotTime = 0;
+  lastSnapshotTime = 0;
   needsRecoveryCopy = false;
   hasCheckedRecoveryCopy = false;
 
@@ -23,15 +28,16 @@ export class SceneHistoryWriter {
 
   recordEdit({isWholesale, getPreviousContent}) {
     const time = Date.now();
-    if (isWholesale || time >= this.nextSnapshotTime) {
+    const isDue = !isWithinInterval(time, this.lastSnapshotTime);
+    if (isWholesale || isDue) {
       const content = getPreviousContent();
       this.pendingSnapshots.push({content, time, isWholesale});
-      this.nextSnapshotTime = time + SNAPSHOT_INTERVAL_MS;
+      this.lastSnapshotTime = time;
     }
     this.needsRecoveryCopy = true;
   }
 
-  recordRestore() {
+  recordReplacement() {
     this.needsRecoveryCopy = true;
   }
 
@@ -60,13 +66,13 @@ export class SceneHistoryWriter {
   async writePendingSnapshots() {
     while (this.pendingSnapshots.length > 0) {
       const {content, time, isWholesale} = this.pendingSnapshots[0];
-      const recentEntry = (await this.snapshots.listEntries()).find(
-        entry => Math.abs(time - entry.createdAt) < SNAPSHOT_INTERVAL_MS,
+      const recentEntry = (await this.snapshots.listEntries()).find(entry =>
+        isWithinInterval(time, entry.createdAt),
       );
       if (isWholesale || !recentEntry) {
         await this.keepContent(content, time);
       } else {
-        this.nextSnapshotTime = recentEntry.createdAt + SNAPSHOT_INTERVAL_MS;
+        this.lastSnapshotTime = recentEntry.createdAt;
       }
       this.pendingSnapshots.shift();
     }

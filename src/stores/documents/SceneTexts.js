@@ -41,14 +41,14 @@ export class SceneTexts {
 
   /** Resolves to a scene's Markdown with unsaved edits. Rejects if it cannot be read. */
   async readBody(sceneId) {
-    const {manuscript, documents, sceneFiles, queue} = this.project;
+    const {manuscript, documents, sceneReader, queue} = this.project;
     const {title, isReadOnly} = manuscript.requireNode(sceneId, 'scene');
     if (isReadOnly) {
       throw new AppError('sceneUnreadable', {title});
     }
     const body =
       documents.sceneDocuments.get(sceneId)?.getContent().markdown ??
-      (await queue.run(() => sceneFiles.readBody(sceneId)));
+      (await queue.run(() => sceneReader.readBody(sceneId)));
     if (body === null) {
       throw new AppError('sceneFileMissing', {title});
     }

@@ -1,29 +1,7 @@
-import {
-  closeHistory,
-  history,
-  redo,
-  redoDepth,
-  undo,
-  undoDepth,
-} from 'prosemirror-history';
-import {EditorState, TextSelection} from 'prosemirror-state';
-import {
-  action,
-  computed,
-  computedStruct,
-  makeObservable,
-  observable,
-  observableRef,
-} from 'mobx';
-import {createId} from '../../domain/ids';
-import {parseContent, serializeContent} from '../../editor/content';
+import {redo, undo} from 'prosemirror-history';
+import {action, computed, makeObservable, observableRef} from 'mobx';
+import {serializeContent} from '../../editor/content';
 import {replaceWithText} from '../../editor/replace_content';
-import {createLayout} from '../../editor/text_layout';
-import {
-  findBlockIndex,
-  toOffset,
-  toPositionRange,
-} from '../../editor/text_offsets';
 import {EditorBufferComments} from './EditorBufferComments';
 import {EditorBufferFind} from './EditorBufferFind';
 import {EditorBufferFootnotes} from './EditorBufferFootnotes';
@@ -31,33 +9,17 @@ import {EditorBufferFormat} from './EditorBufferFormat';
 import {EditorBufferGrammar} from './EditorBufferGrammar';
 import {EditorBufferInput} from './EditorBufferInput';
 import {EditorBufferParagraphs} from './EditorBufferParagraphs';
+import {EditorBufferState} from './EditorBufferState';
 import {EditorBufferStatistics} from './EditorBufferStatistics';
 
 const WHOLESALE_WORD_COUNT = 200;
-const UNDO_DEPTH = 500;
-
-function createSelection(layout, {start, end}) {
-  const {from, to} = toPositionRange(layout, {
-    start: Math.min(start, end),
-    end: Math.max(start, end),
-  });
-  return TextSelection.create(layout.doc, from, to);
-}
 
 /**
- * One open text with its selection and undo history. All ranges in its
+ * The commands of one open text, and the report of its edits. All ranges in its
  * interface are `{start, end}` offsets into `text`. Features are grouped under
  * `format`, `comments`, `footnotes`, `grammar`, `find` and `statistics`.
  */
-export class EditorBuffer {
-  /** The ProseMirror state. For the buffer's collaborators. */
-  editorState = null;
-  /** The text layout of `editorState.doc`. For the buffer's collaborators. */
-  layout = null;
-  /** Unique to this buffer and renewed by `replaceContent`. Keys the input. */
-  contentKey = null;
-  /** The range that `revealRange` highlights until the next edit, or null. */
-  revealedRange = null;
+export class EditorBuffer extends EditorBufferState {
   /** A new `{start, end}` whenever the input must move its selection. */
   selectionRequest = null;
 
@@ -73,11 +35,10 @@ export class EditorBuffer {
     clipboard,
     onEdit,
   }) {
+    super({markdown, comments}, lineEnding);
     this.settings = settings;
     this.clipboard = clipboard;
     this.onEdit = onEdit;
-    this.lineEnding = lineEnding;
-    this.loadContent({markdown, comments}, {start: 0, end: 0});
 
     this.input = new EditorBufferInput(this);
     this.format = new EditorBufferFormat(this);
@@ -89,15 +50,8 @@ export class EditorBuffer {
     this.paragraphCache = new EditorBufferParagraphs(this);
 
     makeObservable(this, {
-      editorState: observableRef,
-      layout: observableRef,
-      contentKey: observable,
-      revealedRange: observableRef,
       selectionRequest: observableRef,
-      selection: computedStruct,
       paragraphs: computed,
-      canUndo: computed,
-      canRedo: computed,
       replaceContent: action,
       handleTextChange: action,
       setSelection: action,
@@ -108,44 +62,9 @@ export class EditorBuffer {
     });
   }
 
-  /** The plain text. Paragraphs are joined by "\n\n". */
-  get text() {
-    return this.layout.text;
-  }
-
-  /** The selected range; `start` equals `end` for a caret. */
-  get selection() {
-    const {from, to} = this.editorState.selection;
-    const start = toOffset(this.layout, from);
-    return {start, end: from === to ? start : toOffset(this.layout, to)};
-  }
-
   /** The styled paragraphs for an input. An unchanged one keeps its identity. */
   get paragraphs() {
     return this.paragraphCache.getParagraphs();
-  }
-
-  /** `{text, offset}`: the caret's paragraph and the caret's offset in it. */
-  get caretParagraph() {
-    const {start} = this.selection;
-    const index = findBlockIndex(this.layout, start);
-    return {
-      text: this.layout.blocks[index].text,
-      offset: start - this.layout.blockOffsets[index],
-    };
-  }
-
-  get canUndo() {
-    return undoDepth(this.editorState) > 0;
-  }
-
-  get canRedo() {
-    return redoDepth(this.editorState) > 0;
-  }
-
-  /** Returns `{markdown, comments}` for storage. */
-  serialize() {
-    return serializeContent(this.layout, this.source);
   }
 
   /** Replaces everything, clears the undo history and does not call `onEdit`. */
@@ -153,7 +72,6 @@ export class EditorBuffer {
     this.loadContent(content, this.selection);
     this.input.reset();
     this.format.clearPendingMarks();
-    this.clearRevealedRange();
   }
 
   /** Applies a change event `{text, selection}` of the native input. */
@@ -163,9 +81,7 @@ export class EditorBuffer {
 
   /** Records the input's selection. Offsets outside the text are clamped. */
   setSelection(range) {
-    const selection = createSelection(this.layout, range);
-    if (!selection.eq(this.editorState.selection)) {
-      this.applyTransaction(this.editorState.tr.setSelection(selection));
+    if (this.applySelection(range)) {
       this.rememberSelection();
     }
   }
@@ -219,23 +135,6 @@ export class EditorBuffer {
     });
   }
 
-  applyTransaction(transaction, expectedText) {
-    this.editorState = this.editorState.apply(transaction);
-    if (transaction.docChanged) {
-      this.layout = createLayout(
-        this.editorState.doc,
-        this.layout,
-        expectedText,
-      );
-      this.clearRevealedRange();
-    }
-  }
-
-  applyUndoStep(transaction) {
-    this.applyTransaction(closeHistory(transaction));
-    this.applyTransaction(closeHistory(this.editorState.tr));
-  }
-
   notifyEdit(previousLayout, {isWholesale = false, removedWordCount}) {
     const {source} = this;
     this.onEdit?.({
@@ -248,17 +147,5 @@ export class EditorBuffer {
     if (!this.editorState.selection.empty) {
       this.clipboard.remember(this.layout, this.selection, this);
     }
-  }
-
-  loadContent(content, range) {
-    const {layout, source} = parseContent(content, this.lineEnding);
-    this.contentKey = createId();
-    this.source = source;
-    this.layout = layout;
-    this.editorState = EditorState.create({
-      doc: layout.doc,
-      selection: createSelection(layout, range),
-      plugins: [history({depth: UNDO_DEPTH})],
-    });
   }
 }

@@ -1,27 +1,28 @@
 import {action, computed, makeObservable, observableRef} from 'mobx';
 import {parse} from 'valibot';
 import {createId} from '../../domain/ids';
-import {mapNodes, removeDuplicateNodes} from '../../domain/manuscript_edits';
-import {i18n} from '../../locales';
+import {mapNodes} from '../../domain/manuscript_edits';
+import {ignoreFileError} from '../../storage/file_error';
 import {createSlug, findFreeName} from '../../storage/file_names';
 import {
   getFileName,
   getParentPath,
   isHiddenName,
+  isSamePath,
   joinPath,
   sortByPath,
 } from '../../storage/paths';
 import {BOOK_FILE_NAME, BOOKS_DIRECTORY} from '../../storage/project_layout';
 import {bookSchema} from '../../storage/schemas/manuscript';
 import {JsonRecord} from '../records/JsonRecord';
-
-/** Returns the act with which a book starts. */
-export function createFirstAct() {
-  return {id: createId(), title: i18n.t('storage.firstActTitle'), chapters: []};
-}
+import {createFirstAct, repairBooks} from './book_repair';
 
 export function getBookDirectory(record) {
   return getParentPath(record.path);
+}
+
+function getBookPath(directoryName) {
+  return joinPath(BOOKS_DIRECTORY, directoryName, BOOK_FILE_NAME);
 }
 
 /** The book.json files of a project. */
@@ -83,30 +84,34 @@ export class BookRecords {
     }
   }
 
-  /** Queues a rename of the book's directory after its title. */
+  /** Queues a rename of the book's directory after its title. A failure keeps the name. */
   renameDirectory(record) {
-    const {queue, directory, sceneFiles} = this.project;
-    queue.submitOrdered(async () => {
-      const oldPath = getBookDirectory(record);
-      const slug = record.data && createSlug(record.data.title);
-      if (!slug || slug === getFileName(oldPath)) {
-        return;
-      }
-      const listedNames = await this.listDirectoryNames();
-      const name = findFreeName(slug, '', [...listedNames, ...this.getNames()]);
-      const newPath = joinPath(BOOKS_DIRECTORY, name);
-      if (await directory.exists(oldPath)) {
-        await directory.move(oldPath, newPath);
-        record.file.path = joinPath(newPath, BOOK_FILE_NAME);
-        sceneFiles.replaceDirectory(oldPath, newPath);
-        this.saveScenePaths();
-      }
-    });
+    this.project.queue.submitOrdered(() =>
+      this.moveDirectory(record).catch(ignoreFileError),
+    );
+  }
+
+  async moveDirectory(record) {
+    const {directory, sceneFiles} = this.project;
+    const oldPath = getBookDirectory(record);
+    const slug = record.data && createSlug(record.data.title);
+    if (!slug || isSamePath(slug, getFileName(oldPath))) {
+      return;
+    }
+    const listedNames = await this.listDirectoryNames();
+    const name = findFreeName(slug, '', [...listedNames, ...this.getNames()]);
+    const newPath = joinPath(BOOKS_DIRECTORY, name);
+    await directory.move(oldPath, newPath);
+    record.file.path = getBookPath(name);
+    sceneFiles.replaceDirectory(oldPath, newPath);
+    this.saveScenePaths();
   }
 
   /** Reads every book.json. Call it inside the write queue. Returns the change count. */
   async load() {
     const listedNames = await this.listDirectoryNames();
+    const listedPaths = new Set(listedNames.map(getBookPath));
+    this.activeRecords.forEach(record => record.followListedPath(listedPaths));
     const knownNames = this.getNames();
     const newRecords = listedNames
       .filter(name => !knownNames.includes(name))
@@ -136,7 +141,7 @@ export class BookRecords {
       .filter(record => record.isDamaged && !record.data)
       .filter(record => !record.hasUnsavedChanges)
       .forEach(record => this.substituteDamagedBook(record));
-    this.repairRecords();
+    repairBooks(this.orderedRecords);
   }
 
   /** Gives a damaged book an empty tree, into which the scan adopts its scenes. */
@@ -148,22 +153,6 @@ export class BookRecords {
       title: getFileName(getBookDirectory(record)),
       acts: [createFirstAct()],
     });
-  }
-
-  /** Makes ids unique across books, and gives each book an act. */
-  repairRecords() {
-    const seenIds = new Set();
-    for (const record of this.orderedRecords) {
-      const isCopy = seenIds.has(record.data.id);
-      let data = isCopy ? {...record.data, id: createId()} : record.data;
-      data = removeDuplicateNodes(data, seenIds);
-      if (data.acts.length === 0) {
-        data = {...data, acts: [createFirstAct()]};
-      }
-      if (data !== record.data) {
-        record.update(() => data);
-      }
-    }
   }
 
   getNames() {
@@ -181,7 +170,6 @@ export class BookRecords {
   }
 
   createRecord(directoryName) {
-    const path = joinPath(BOOKS_DIRECTORY, directoryName, BOOK_FILE_NAME);
-    return new JsonRecord(this.project, path, bookSchema);
+    return new JsonRecord(this.project, getBookPath(directoryName), bookSchema);
   }
 }

@@ -1,7 +1,7 @@
-import {action, computed, makeObservable} from 'mobx';
+import {action, makeObservable} from 'mobx';
 import {AppError} from '../../domain/app_error';
 import {getDefaultSwatch} from '../../domain/colors';
-import {createId} from '../../domain/ids';
+import {createId, getIds} from '../../domain/ids';
 import {
   insertItems,
   insertNodes,
@@ -9,101 +9,32 @@ import {
   removeNodes,
 } from '../../domain/manuscript_edits';
 import {parseName} from '../../domain/names';
-import {i18n} from '../../locales';
 import {createSlug} from '../../storage/file_names';
-import {Book} from '../models/ManuscriptNodes';
-import {createFirstAct} from './BookRecords';
+import {createFirstAct} from './book_repair';
+import {ManuscriptTree} from './ManuscriptTree';
 import {createScenePath, relocateScenes} from './scene_locations';
+import {
+  detachNode,
+  insertBook,
+  insertChildren,
+  updateBookData,
+} from './stored_nodes';
 
-const getIds = nodes => nodes.map(node => node.id);
-
-/** The series as a tree of books, acts, chapters and scenes, and its edits. */
-export class ManuscriptStore {
+/** The writer's edits of the tree. Each applies at once, and queues its writes. */
+export class ManuscriptStore extends ManuscriptTree {
   constructor(project) {
-    this.project = project;
+    super(project);
     makeObservable(this, {
-      tree: computed({keepAlive: true}),
-      wordCount: computed,
       addBook: action,
       addScene: action,
       renameNode: action,
       moveNode: action,
-      insertBook: action,
-      ensureUnsortedChapter: action,
     });
-  }
-
-  get tree() {
-    const books = this.project.bookRecords.orderedRecords.map(
-      (record, index) => new Book(this.project, record, index),
-    );
-    const scenes = books.flatMap(book => book.scenes);
-    scenes.forEach((scene, index) => {
-      scene.seriesIndex = index;
-      scene.previousScene = scenes[index - 1] ?? null;
-      scene.nextScene = scenes[index + 1] ?? null;
-    });
-    const nodesById = new Map();
-    for (const book of books) {
-      for (const node of [
-        book,
-        ...book.acts,
-        ...book.chapters,
-        ...book.scenes,
-      ]) {
-        nodesById.set(node.id, node);
-      }
-    }
-    return {books, scenes, nodesById};
-  }
-
-  get books() {
-    return this.tree.books;
-  }
-
-  /** All scenes in series order. */
-  get scenes() {
-    return this.tree.scenes;
-  }
-
-  get wordCount() {
-    return this.books.reduce((total, book) => total + book.wordCount, 0);
-  }
-
-  /** Returns the node of `id`, if it exists and is of `kind` (any by default). */
-  getNode(id, kind) {
-    const node = this.tree.nodesById.get(id);
-    return !kind || node?.kind === kind ? node : undefined;
-  }
-
-  getBook(id) {
-    return this.getNode(id, 'book');
-  }
-
-  getAct(id) {
-    return this.getNode(id, 'act');
-  }
-
-  getChapter(id) {
-    return this.getNode(id, 'chapter');
-  }
-
-  getScene(id) {
-    return this.getNode(id, 'scene');
-  }
-
-  /** Like getNode, but throws if the node has been deleted, as by a rescan. */
-  requireNode(id, kind) {
-    const node = this.getNode(id, kind);
-    if (!node) {
-      throw new AppError('itemGone');
-    }
-    return node;
   }
 
   addBook(title) {
     const id = createId();
-    this.insertBook({
+    insertBook(this.project, {
       id,
       title: parseName(title),
       color: getDefaultSwatch(this.books.length),
@@ -114,7 +45,7 @@ export class ManuscriptStore {
 
   addAct(bookId, title) {
     const data = {id: createId(), title: parseName(title), chapters: []};
-    this.insertChildren(this.requireNode(bookId, 'book'), [data]);
+    insertChildren(this.project, this.requireNode(bookId, 'book'), [data]);
     return this.getAct(data.id);
   }
 
@@ -129,7 +60,7 @@ export class ManuscriptStore {
       scenes: [],
       ...fields,
     };
-    this.insertChildren(act, [data]);
+    insertChildren(this.project, act, [data]);
     return this.getChapter(data.id);
   }
 
@@ -139,7 +70,7 @@ export class ManuscriptStore {
     const id = createId();
     const filePath = createScenePath(chapter, fields.title);
     this.project.sceneFiles.create(id, filePath, fields, body);
-    this.insertChildren(chapter, [{id, filePath}], index);
+    insertChildren(this.project, chapter, [{id, filePath}], index);
     return this.getScene(id);
   }
 
@@ -213,54 +144,16 @@ export class ManuscriptStore {
     );
   }
 
-  // The methods below serve the trash and the rescan, which hold stored nodes.
-
-  insertBook(data, index) {
-    this.project.bookRecords.create(data);
-    this.moveBook(data.id, index);
-  }
-
-  insertChildren(parent, children, index) {
-    this.updateBookData(parent.book, data =>
-      insertNodes(data, parent.id, children, index),
-    );
-  }
-
-  /** Takes `node`, which is not a book, out of the tree. */
-  detachNode(node) {
-    this.updateBookData(node.book, data => removeNodes(data, [node.id]));
-  }
-
   assertRemovable(node) {
     if (node.kind === 'act' && node.book.acts.length === 1) {
       throw new AppError('lastAct');
     }
   }
 
-  /** Returns the book of `bookId`, else the first book, else a new one. */
-  ensureBook(bookId) {
-    return (
-      this.getBook(bookId) ??
-      this.books[0] ??
-      this.addBook(i18n.t('storage.firstBookTitle'))
-    );
-  }
-
-  ensureUnsortedChapter(bookId) {
-    const book = this.ensureBook(bookId);
-    const lastAct = book.acts[book.acts.length - 1];
-    return (
-      book.chapters.find(chapter => chapter.isUnsorted) ??
-      this.addChapter(lastAct.id, i18n.t('storage.unsortedChapterTitle'), {
-        isUnsorted: true,
-      })
-    );
-  }
-
   moveNode(node, parent, index) {
     const isSameBook = node.book === parent.book;
     if (isSameBook) {
-      this.updateBookData(node.book, data =>
+      updateBookData(this.project, node.book, data =>
         insertNodes(
           removeNodes(data, [node.id]),
           parent.id,
@@ -271,8 +164,8 @@ export class ManuscriptStore {
     } else {
       this.assertRemovable(node);
       // The destination is written first; a crash leaves a duplicate, not a gap.
-      this.insertChildren(parent, [node.data], index);
-      this.detachNode(node);
+      insertChildren(this.project, parent, [node.data], index);
+      detachNode(this.project, node);
     }
     if (!isSameBook || (node.kind === 'scene' && node.parent !== parent)) {
       relocateScenes(this.project, getIds(node.scenes));
@@ -281,10 +174,6 @@ export class ManuscriptStore {
 
   patchContainer(id, patch) {
     const {book} = this.requireNode(id);
-    this.updateBookData(book, data => patchNode(data, id, patch));
-  }
-
-  updateBookData(book, getNewData) {
-    this.project.bookRecords.update(book.record, getNewData);
+    updateBookData(this.project, book, data => patchNode(data, id, patch));
   }
 }

@@ -1,9 +1,14 @@
 import {createId} from '../../domain/ids';
 import {removeNodes} from '../../domain/manuscript_edits';
-import {isInsideDirectory} from '../../storage/paths';
+import {isInsideDirectory, isSamePath} from '../../storage/paths';
 import {createBlankEntry, getSceneFields} from '../../storage/scene_entry';
 import {matchSceneFiles} from '../../storage/scene_matching';
 import {getBookDirectory} from './BookRecords';
+import {
+  ensureUnsortedChapter,
+  insertChildren,
+  updateBookData,
+} from './stored_nodes';
 import {
   createDetachedSceneItem,
   createNodeItem,
@@ -42,12 +47,15 @@ function mergeEntry(knownEntry, file) {
 
 function removeMissingScenes(project, missingIds, knownEntries) {
   const {manuscript, trash, documents} = project;
-  const newIds = missingIds.filter(id => !trash.records.get(id));
+  // A scene with unsaved text stays, because its save recreates the file.
+  const newIds = missingIds.filter(
+    id => !trash.records.get(id) && !documents.hasUnsavedScene(id),
+  );
   const books = new Set();
   for (const id of newIds) {
     const scene = manuscript.getScene(id);
     const item = scene
-      ? createNodeItem(manuscript, scene)
+      ? createNodeItem(project, scene)
       : createDetachedSceneItem(id, knownEntries.get(id));
     trash.records.add({...item, isMissing: true});
     documents.keepTextOfMissingScene(id);
@@ -56,7 +64,7 @@ function removeMissingScenes(project, missingIds, knownEntries) {
     }
   }
   books.forEach(book =>
-    manuscript.updateBookData(book, data => removeNodes(data, newIds)),
+    updateBookData(project, book, data => removeNodes(data, newIds)),
   );
   return newIds.length;
 }
@@ -80,7 +88,8 @@ function assignIds(project, addedFiles, knownEntries) {
   });
 }
 
-function addToUnsorted({manuscript, sceneFiles}, sceneIds) {
+function addToUnsorted(project, sceneIds) {
+  const {manuscript, sceneFiles} = project;
   const referencesByBookId = new Map();
   for (const id of sceneIds) {
     const {filePath} = sceneFiles.entries.get(id);
@@ -93,10 +102,7 @@ function addToUnsorted({manuscript, sceneFiles}, sceneIds) {
     referencesByBookId.get(bookId).push({id, filePath});
   }
   referencesByBookId.forEach((references, bookId) =>
-    manuscript.insertChildren(
-      manuscript.ensureUnsortedChapter(bookId),
-      references,
-    ),
+    insertChildren(project, ensureUnsortedChapter(project, bookId), references),
   );
 }
 
@@ -122,7 +128,7 @@ export function applySceneChanges(project, files) {
       unplacedIds.push(id);
     } else if (file !== knownEntry) {
       sceneFiles.setEntry(id, mergeEntry(knownEntry, file));
-      counts.moved += Number(file.filePath !== knownEntry.filePath);
+      counts.moved += Number(!isSamePath(file.filePath, knownEntry.filePath));
       counts.edited += Number(![null, file.hash].includes(knownEntry.hash));
     }
   }
@@ -134,7 +140,7 @@ export function applySceneChanges(project, files) {
     ...assignIds(project, addedFiles, knownEntries),
   ];
   for (const item of returnedItems) {
-    reinsertNode(manuscript, item);
+    reinsertNode(project, item);
     trash.records.remove(item.id);
   }
   addToUnsorted(project, addedIds);

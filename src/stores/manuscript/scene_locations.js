@@ -1,9 +1,10 @@
+import {ignoreFileError} from '../../storage/file_error';
 import {createSlug, encodeId, findFreeName} from '../../storage/file_names';
 import {
   getFileName,
   getFileStem,
   getParentPath,
-  getPathKey,
+  isSamePath,
   joinPath,
 } from '../../storage/paths';
 import {TRASHED_SCENES_DIRECTORY} from '../../storage/project_layout';
@@ -35,8 +36,8 @@ export function createScenePath(chapter, title) {
 
 /** Moves a scene's file, if it has one, to the result of `getDestinationPath(entry)`. */
 async function moveSceneFile(project, sceneId, getDestinationPath) {
-  const {directory, sceneFiles} = project;
-  if (!(await sceneFiles.read(sceneId))) {
+  const {directory, sceneFiles, sceneReader} = project;
+  if (!(await sceneReader.read(sceneId))) {
     return;
   }
   const entry = sceneFiles.entries.get(sceneId);
@@ -44,16 +45,15 @@ async function moveSceneFile(project, sceneId, getDestinationPath) {
   if (filePath !== entry.filePath) {
     await directory.move(entry.filePath, filePath);
     sceneFiles.patchEntry(sceneId, {filePath});
-    await directory.removeIfEmpty(getParentPath(entry.filePath));
+    await directory
+      .removeIfEmpty(getParentPath(entry.filePath))
+      .catch(ignoreFileError);
   }
 }
 
 function findChapterPath(project, scene, stem) {
   const directoryPath = getChapterDirectory(scene.chapter);
-  const isInPosition =
-    getPathKey(scene.filePath) ===
-    getPathKey(joinPath(directoryPath, `${stem}.md`));
-  return isInPosition
+  return isSamePath(scene.filePath, joinPath(directoryPath, `${stem}.md`))
     ? scene.filePath
     : project.directory.findFreePath(directoryPath, stem, '.md');
 }
@@ -71,9 +71,13 @@ export function relocateScenes(
     for (const sceneId of sceneIds) {
       const scene = project.manuscript.getScene(sceneId);
       if (scene) {
-        await moveSceneFile(project, sceneId, () =>
+        // Only a file in the trash must move. Any other can keep its path, and
+        // must not hold back later saves.
+        const mustMove = scene.filePath === getTrashedScenePath(sceneId);
+        const move = moveSceneFile(project, sceneId, () =>
           findChapterPath(project, scene, getStem(scene)),
         );
+        await (mustMove ? move : move.catch(ignoreFileError));
       }
     }
     project.bookRecords.saveScenePaths();

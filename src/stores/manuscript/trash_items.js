@@ -1,13 +1,19 @@
+import {getIds} from '../../domain/ids';
 import {
   findRestoreIndex,
   getChildren,
+  insertItems,
   mapNodes,
 } from '../../domain/manuscript_edits';
 import {getSceneFields} from '../../storage/scene_entry';
+import {
+  ensureBook,
+  ensureUnsortedChapter,
+  insertBook,
+  insertChildren,
+} from './stored_nodes';
 
 const PARENT_KINDS = {act: 'book', chapter: 'act', scene: 'chapter'};
-
-const getIds = nodes => nodes.map(node => node.id);
 
 function getAncestors(node) {
   return node.parent ? [node.parent, ...getAncestors(node.parent)] : [];
@@ -23,12 +29,29 @@ function createItem(kind, title, data, fields) {
   return {id: data.id, kind, title, deletedAt, data, ...fields};
 }
 
+/** Includes siblings in the trash, so that nodes can return in any order. */
+function getPrecedingIds({manuscript, trash}, node) {
+  const {parent} = node;
+  let ids = getIds(
+    parent ? getChildren(parent, parent.kind) : manuscript.books,
+  );
+  const trashedSiblings = trash.records.values
+    .filter(
+      item => item.kind === node.kind && item.ancestorIds[0] === parent?.id,
+    )
+    .filter(item => !manuscript.getNode(item.id))
+    .sort(
+      (left, right) => left.precedingIds.length - right.precedingIds.length,
+    );
+  for (const {id, precedingIds} of trashedSiblings) {
+    ids = insertItems(ids, [id], findRestoreIndex(ids, precedingIds));
+  }
+  return ids.slice(0, ids.indexOf(node.id));
+}
+
 /** Returns the trash item for `node` of the live tree. */
-export function createNodeItem(manuscript, node) {
+export function createNodeItem(project, node) {
   const ancestors = getAncestors(node);
-  const siblings = node.parent
-    ? getChildren(node.parent, node.parent.kind)
-    : manuscript.books;
   return createItem(node.kind, node.title, node.data, {
     location: ancestors
       .filter(ancestor => ancestor.kind !== 'act')
@@ -36,7 +59,7 @@ export function createNodeItem(manuscript, node) {
       .reverse()
       .join(' · '),
     ancestorIds: getIds(ancestors),
-    precedingIds: getIds(siblings.slice(0, node.order)),
+    precedingIds: getPrecedingIds(project, node),
     scenes: node.scenes.map(scene => summarizeScene(scene.id, scene.entry)),
   });
 }
@@ -54,34 +77,35 @@ export function createEntityItem(entity) {
 }
 
 /** Returns the former parent of `item`, or the nearest parent that can hold it. */
-export function findRestoreParent(manuscript, item) {
+export function findRestoreParent(project, item) {
   const {kind, ancestorIds} = item;
-  const parent = manuscript.getNode(ancestorIds[0], PARENT_KINDS[kind]);
+  const parent = project.manuscript.getNode(ancestorIds[0], PARENT_KINDS[kind]);
   if (parent) {
     return parent;
   }
-  const book = manuscript.ensureBook(ancestorIds[ancestorIds.length - 1]);
+  const book = ensureBook(project, ancestorIds[ancestorIds.length - 1]);
   if (kind === 'scene') {
-    return manuscript.ensureUnsortedChapter(book.id);
+    return ensureUnsortedChapter(project, book.id);
   }
   return kind === 'chapter' ? book.acts[book.acts.length - 1] : book;
 }
 
 /** Puts the node of `item` back into the tree, at its former position. */
-export function reinsertNode(manuscript, item) {
+export function reinsertNode(project, item) {
+  const {manuscript} = project;
   const data = mapNodes(item.data, item.kind, node =>
     manuscript.getNode(node.id) ? null : node,
   );
   if (item.kind === 'book') {
     const index = findRestoreIndex(getIds(manuscript.books), item.precedingIds);
-    manuscript.insertBook(data, index);
+    insertBook(project, data, index);
     return;
   }
-  const parent = findRestoreParent(manuscript, item);
+  const parent = findRestoreParent(project, item);
   const siblingIds = getIds(getChildren(parent, parent.kind));
   const index =
     parent.id === item.ancestorIds[0]
       ? findRestoreIndex(siblingIds, item.precedingIds)
       : undefined;
-  manuscript.insertChildren(parent, [data], index);
+  insertChildren(project, parent, [data], index);
 }

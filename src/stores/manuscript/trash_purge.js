@@ -1,5 +1,7 @@
 import {runInAction} from 'mobx';
+import {getIds} from '../../domain/ids';
 import {flattenNode} from '../../domain/manuscript_edits';
+import {ignoreFileError} from '../../storage/file_error';
 import {SceneSnapshots} from '../../storage/snapshots';
 import {getTrashedScenePath} from './scene_locations';
 
@@ -33,21 +35,30 @@ function removeAnchoredChanges(project, nodeIds) {
 export async function purgeTrashItem(project, item) {
   const {manuscript, directory, queue, trash} = project;
   const isGone = ({id}) => !manuscript.getNode(id);
-  const sceneIds = item.scenes.filter(isGone).map(scene => scene.id);
-  // This runs ahead of any failed job, so that purging can free a full disk.
-  await queue.flush();
-  await queue.runWrite(async () => {
-    for (const sceneId of sceneIds) {
+  const isInTrash = () => Boolean(trash.records.get(item.id));
+  const sceneIds = getIds(item.scenes.filter(isGone));
+  const removeFiles = async () => {
+    for (const sceneId of sceneIds.filter(id => isGone({id}))) {
       await directory.remove(getTrashedScenePath(sceneId));
       await new SceneSnapshots(directory, sceneId).removeAll();
     }
-  });
+  };
+  // This runs ahead of any failed job, so that purging can free a full disk.
+  await queue.flush();
+  await queue.runWrite(removeFiles);
+  if (!isInTrash()) {
+    return;
+  }
+  if (queue.hasOrderedJobs) {
+    // The delete itself may be waiting, and then moves files into the trash.
+    queue.submitOrdered(() => removeFiles().catch(ignoreFileError));
+  }
   runInAction(() => {
     if (item.kind === 'entity') {
       removeEntityReferences(project, item.data);
     } else {
       const nodes = flattenNode(item.data, item.kind).filter(isGone);
-      removeAnchoredChanges(project, new Set(nodes.map(node => node.id)));
+      removeAnchoredChanges(project, new Set(getIds(nodes)));
     }
     sceneIds.forEach(sceneId => project.comments.remove(sceneId));
     trash.records.remove(item.id);

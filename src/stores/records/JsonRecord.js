@@ -1,5 +1,7 @@
 import {action, makeObservable, observableRef, runInAction} from 'mobx';
 import {parse} from 'valibot';
+import {ignoreFileError} from '../../storage/file_error';
+import {findListedPath} from '../../storage/paths';
 import {RecordFile} from '../../storage/record_file';
 import {formatJson} from '../../storage/record_text';
 
@@ -52,6 +54,14 @@ export class JsonRecord {
     this.project.queue.submitOrdered(() => this.writeFile(data), this);
   }
 
+  /**
+   * Takes the spelling of its path from `listedPaths`. iOS lists names in NFD,
+   * and Android ignores case, so another spelling is still this record's file.
+   */
+  followListedPath(listedPaths) {
+    this.file.path = findListedPath(this.path, listedPaths) ?? this.path;
+  }
+
   /** Makes the next save keep the file's present text as a conflict copy. */
   markConflict() {
     this.file.knownText = null;
@@ -61,8 +71,11 @@ export class JsonRecord {
    * Takes over an outside change, unless the record has unsaved changes. Call
    * it inside the write queue. Returns 'changed', 'missing' or 'unchanged'.
    */
-  async load() {
-    const {text, data, isMissing} = await this.file.read();
+  async load({mayHaveRecoveredCopy = true} = {}) {
+    const {path, text, data, isMissing} = await this.file.read();
+    if (mayHaveRecoveredCopy && data !== null && path === this.path) {
+      await this.reportRecoveredCopy().catch(ignoreFileError);
+    }
     return runInAction(() => {
       this.isDamaged = this.file.isDamaged;
       if (this.hasUnsavedChanges) {
@@ -75,6 +88,13 @@ export class JsonRecord {
       this.file.knownText = text;
       return 'changed';
     });
+  }
+
+  async reportRecoveredCopy() {
+    const name = await this.file.convertRecoveredCopy();
+    if (name) {
+      this.project.notify('recordRepaired', {name});
+    }
   }
 
   async writeFile(data) {

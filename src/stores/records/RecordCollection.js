@@ -6,7 +6,7 @@ import {
   runInAction,
 } from 'mobx';
 import {joinPath, sortByPath} from '../../storage/paths';
-import {getOriginalPath, isRecordName} from '../../storage/record_file';
+import {listRecordFiles} from '../../storage/record_file';
 import {processInBatches} from '../../utils/batches';
 import {JsonRecord} from './JsonRecord';
 
@@ -26,6 +26,7 @@ export class RecordCollection {
       recordsById: computed({keepAlive: true}),
       values: computed({keepAlive: true}),
       add: action,
+      remove: action,
     });
   }
 
@@ -67,7 +68,14 @@ export class RecordCollection {
     this.recordsById.get(id).update(getNewData);
   }
 
+  /** A second file with this `id` becomes a conflict copy, so it does not take over. */
   remove(id) {
+    for (const record of this.duplicateRecords) {
+      if (record.data.id === id) {
+        record.markConflict();
+        record.remove();
+      }
+    }
     this.recordsById.get(id)?.remove();
   }
 
@@ -85,31 +93,30 @@ export class RecordCollection {
    */
   async refresh() {
     const {queue, directory} = this.project;
-    const files = await queue.run(() => directory.list(this.directoryPath));
-    const signaturesByPath = new Map();
-    for (const {name, size, modifiedTime, isDirectory} of files) {
-      const recordName = getOriginalPath(name);
-      if (!isDirectory && isRecordName(recordName)) {
-        const path = joinPath(this.directoryPath, recordName);
-        const earlierSignature = signaturesByPath.get(path) ?? '';
-        signaturesByPath.set(
-          path,
-          `${earlierSignature}${size}/${modifiedTime}`,
-        );
-      }
-    }
-    const changedPaths = [...signaturesByPath.keys()].filter(
+    const {signaturesByPath, recoveredPaths} = await queue.run(() =>
+      listRecordFiles(directory, this.directoryPath),
+    );
+    const listedPaths = new Set(signaturesByPath.keys());
+    const knownRecords = this.records.filter(
+      record => record.data || record.isDamaged,
+    );
+    knownRecords.forEach(record => record.followListedPath(listedPaths));
+    const changedPaths = [...listedPaths].filter(
       path => signaturesByPath.get(path) !== this.signaturesByPath.get(path),
     );
-    const unlistedPaths = this.records
-      .filter(record => record.data || record.isDamaged)
-      .map(record => record.path)
-      .filter(path => !signaturesByPath.has(path));
+    const uncertainPaths = knownRecords
+      .filter(record => record.isDamaged || !listedPaths.has(record.path))
+      .map(record => record.path);
     const results = [];
     await processInBatches(
-      sortByPath([...changedPaths, ...unlistedPaths], path => path),
+      sortByPath(
+        [...new Set([...changedPaths, ...uncertainPaths])],
+        path => path,
+      ),
       async paths =>
-        results.push(...(await queue.run(() => this.loadPaths(paths)))),
+        results.push(
+          ...(await queue.run(() => this.loadPaths(paths, recoveredPaths))),
+        ),
     );
     this.signaturesByPath = signaturesByPath;
     return {
@@ -133,7 +140,7 @@ export class RecordCollection {
     return record;
   }
 
-  async loadPaths(paths) {
+  async loadPaths(paths, recoveredPaths) {
     const getRecordsByPath = () =>
       new Map(this.records.map(record => [record.path, record]));
     const recordsByPath = getRecordsByPath();
@@ -142,7 +149,11 @@ export class RecordCollection {
         recordsByPath.get(path) ??
         new JsonRecord(this.project, path, this.schema),
     );
-    const statuses = await Promise.all(records.map(record => record.load()));
+    const statuses = await Promise.all(
+      records.map(record =>
+        record.load({mayHaveRecoveredCopy: recoveredPaths.has(record.path)}),
+      ),
+    );
     return runInAction(() => {
       // New records join together, so observers run once a batch.
       const presentRecords = getRecordsByPath();

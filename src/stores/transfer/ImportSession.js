@@ -8,7 +8,7 @@ import {importBook, importProject} from '../../storage/transfer/import_files';
 import {planImport} from '../../storage/transfer/import_plan';
 import {clampTitle} from '../../storage/transfer/titles';
 import {openZipSource} from '../../storage/transfer/zip_source';
-import {createFirstAct} from '../manuscript/BookRecords';
+import {createFirstAct} from '../manuscript/book_repair';
 import {saveProject} from './save_project';
 import {TransferTask} from './TransferTask';
 

@@ -8,6 +8,7 @@ import {getSceneFields} from '../../storage/scene_entry';
 import {divideContent} from '../../storage/transfer/divide_content';
 import {findDivisions} from '../../storage/transfer/division_points';
 import {createScenePath} from '../manuscript/scene_locations';
+import {insertChildren} from '../manuscript/stored_nodes';
 import {saveProject} from './save_project';
 
 /** Above this word count a native text input is slow, and Deckle offers to divide. */
@@ -89,7 +90,7 @@ export class SceneDivision {
       }
       return {id, filePath};
     });
-    manuscript.insertChildren(scene.chapter, references, scene.order + 1);
+    insertChildren(this.project, scene.chapter, references, scene.order + 1);
   }
 
   /** Runs inside the write queue, after the new scenes have been written. */
@@ -104,9 +105,6 @@ export class SceneDivision {
       project.root.notices.show({message, tone: 'error'});
       return;
     }
-    sceneDocument.buffer.replaceContent(content);
-    sceneDocument.markEdited();
-    sceneDocument.historyWriter.recordRestore();
-    sceneDocument.save();
+    sceneDocument.replaceContent(content);
   }
 }
