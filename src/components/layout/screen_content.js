@@ -6,6 +6,8 @@ import {SPACING} from '../../theme';
 import {useContentMargin} from './use_content_margin';
 
 const DRAW_DISTANCE = 250;
+// FlashList's default of two rows a pass costs several layouts on first draw.
+const FIRST_DRAW = {initialDrawBatchSize: 12};
 // FlashList would otherwise scroll to keep a row in view when rows reorder.
 const FIXED_SCROLL_POSITION = {disabled: true};
 
@@ -52,6 +54,7 @@ export function ScreenList(props) {
     <FlashList
       {...useScrollProps()}
       drawDistance={drawDistance}
+      overrideProps={FIRST_DRAW}
       onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       {...props}
