@@ -25,10 +25,11 @@ function TrayChip({item, isDragged, startDrag, onPress}) {
   const {title} = item.source;
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.chip}>
+      <View
+        collapsable={false}
+        style={[styles.chip, isDragged && styles.lifted]}>
         <Chip
           icon={GripVertical}
-          tone={isDragged ? 'accent' : 'neutral'}
           label={title}
           accessibilityLabel={t('plan.actions.setDateFor', {name: title})}
           onPress={handlePress}
@@ -82,4 +83,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopColor: colors.border,
   },
   chip: {maxWidth: MAX_CHIP_WIDTH, paddingRight: SPACING.sm},
+  // It stays mounted under the gesture, while DragPreview stands for it.
+  lifted: {opacity: 0},
 }));
