@@ -36,6 +36,10 @@ export function createBrowserKeyCommands() {
   const {subscribe, dispatch} = createShortcutRegistry();
 
   function handleKeyDown(event) {
+    const isTyping = event.key.length === 1 && !event.ctrlKey && !event.metaKey;
+    if (isTyping) {
+      return;
+    }
     // On Android a Modal or a menu is its own window and forwards no key.
     const isCovered = document.querySelector('[aria-modal], :popover-open');
     if (!isCovered && !event.isComposing && dispatch(getShortcut(event))) {
