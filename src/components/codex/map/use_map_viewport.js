@@ -20,18 +20,22 @@ export function useMapViewport(getInitialViewport) {
   const [rendered, commit] = useState(getInitialViewport);
   const live = useSharedValue(rendered);
 
-  // A long gesture or animation gets a new frame before it runs off the present one.
+  // A long gesture or animation gets a new frame before it runs off the present
+  // one. Each outdated frame asks once, even if it was outdated on arrival.
+  const frameKey = JSON.stringify(rendered);
   useAnimatedReaction(
     () => {
       const {x, y, scale} = live.get();
       const ratio = scale / rendered.scale;
-      return (
-        Math.max(Math.abs(x - rendered.x), Math.abs(y - rendered.y)) * scale >
-          FRAME_OVERSCAN / 2 || Math.max(ratio, 1 / ratio) > MAX_SCALE_DRIFT
-      );
+      const distance =
+        Math.max(Math.abs(x - rendered.x), Math.abs(y - rendered.y)) * scale;
+      const isOutdated =
+        distance > FRAME_OVERSCAN / 2 ||
+        Math.max(ratio, 1 / ratio) > MAX_SCALE_DRIFT;
+      return isOutdated ? frameKey : null;
     },
-    (needsFrame, neededFrame) => {
-      if (needsFrame && !neededFrame) {
+    (outdatedKey, previousKey) => {
+      if (outdatedKey !== null && outdatedKey !== previousKey) {
         scheduleOnRN(commit, live.get());
       }
     },
