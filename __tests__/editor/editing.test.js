@@ -58,6 +58,13 @@ describe('scene breaks', () => {
     expect(editor.buffer.text).toBe('a\n\nb');
   });
 
+  test('text typed before a scene break gets one paragraph, with its punctuation', () => {
+    const editor = openEditor('* * *');
+    editor.moveCaret(0);
+    editor.type('"Hi');
+    expect(editor.getMarkdown()).toBe('“Hi\n\n* * *');
+  });
+
   test('text typed on a scene break gets its own paragraph', () => {
     const editor = openEditor('* * *');
     editor.type('ab');

@@ -140,6 +140,17 @@ test('the plain text and word count of a body match the editor', () => {
   });
 });
 
+test('emphasis gives the same word count with and without parsing', () => {
+  const emphasisArbitrary = fc
+    .array(fc.constantFrom(...'ab.“**__  \n'), {maxLength: 16, size: 'max'})
+    .map(pieces => pieces.join(''));
+  assertProperty(500, emphasisArbitrary, markdown => {
+    expect(countMarkdownWords(markdown)).toBe(
+      openEditor(markdown).buffer.statistics.wordCount,
+    );
+  });
+});
+
 test('counting words agrees with splitting them', () => {
   assertProperty(1000, createTextArbitrary(10), text => {
     expect(countWords(text)).toBe(splitWords(text).length);

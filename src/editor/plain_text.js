@@ -3,8 +3,14 @@ import {hasInlineMarkup} from './markdown/inline_parser';
 import {parseBody} from './markdown/parse_body';
 import {countWords} from './word_count';
 
-// Without inline markup, only these can form a heading, quote or scene break.
-const BLOCK_SYNTAX = ['#', '>', '--', '- -', '-  ', '-\t'];
+// Only these can start syntax that adds or removes a word. An emphasis
+// delimiter that is attached to a word changes no count.
+const SYNTAX = ['\\', '<', '[', '#', '>', '--', '- -', '-  ', '-\t'];
+const DETACHED_DELIMITERS = /(?:^|\s)[*_]+(?:\s|$)/;
+
+function hasDetachedDelimiters(line) {
+  return hasInlineMarkup(line) && DETACHED_DELIMITERS.test(line);
+}
 
 /** Returns the concatenated text of `runs`. */
 export function joinRuns(runs) {
@@ -28,8 +34,8 @@ export function countBlockWords({style, runs}) {
 /** Returns the word count of a body, without markup, scene breaks or footnotes. */
 export function countMarkdownWords(markdown) {
   const hasSyntax =
-    hasInlineMarkup(markdown) ||
-    BLOCK_SYNTAX.some(syntax => markdown.includes(syntax));
+    SYNTAX.some(syntax => markdown.includes(syntax)) ||
+    markdown.split('\n').some(hasDetachedDelimiters);
   if (!hasSyntax) {
     return countWords(markdown);
   }

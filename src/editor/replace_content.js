@@ -122,9 +122,13 @@ export function replaceWithBlocks(transaction, {from, to}, blocks) {
   }
 
   const caret = from + slice.size;
-  transaction.setSelection(TextSelection.create(transaction.doc, caret));
+  const stepCount = transaction.steps.length;
   normalizeBlocks(transaction, {from, to: caret}, slice.size === 0);
-  return transaction;
+  // The caret stays with the new text when a scene break after it is split off.
+  const finalCaret = transaction.mapping.slice(stepCount).map(caret, -1);
+  return transaction.setSelection(
+    TextSelection.create(transaction.doc, finalCaret),
+  );
 }
 
 /** Replaces `range` with plain `text`, which inherits the marks there by default. */
