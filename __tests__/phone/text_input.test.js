@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {colord} from 'colord';
 import {Platform, TextInput} from 'react-native';
 import {StoreContext} from '../../src/components/store_context';
 import {BufferInput} from '../../src/components/text/buffer_input';
@@ -10,7 +11,14 @@ const STORE = {services: {StyledTextInput}, settings: {pageFontSize: 18}};
 
 const getInput = () => screen.getByLabelText('Page');
 const getNativeView = () => screen.UNSAFE_getByType(TextInput).instance;
+const getNativeText = (node = getInput()) =>
+  typeof node === 'string' ? node : node.children.map(getNativeText).join('');
+const isIos = Platform.OS === 'ios';
 const advanceFrame = () => act(() => jest.runOnlyPendingTimers());
+
+function sendLayout(height) {
+  fireEvent(getInput(), 'layout', {nativeEvent: {layout: {height}}});
+}
 
 function renderInput(markdown) {
   const editor = openEditor(markdown);
@@ -19,7 +27,7 @@ function renderInput(markdown) {
       <BufferInput buffer={editor.buffer} accessibilityLabel="Page" autoFocus />
     </StoreContext>,
   );
-  fireEvent(getInput(), 'layout');
+  sendLayout(600);
   advanceFrame();
   return editor;
 }
@@ -34,6 +42,13 @@ function sendKeystroke(text) {
   const selection = {start: text.length, end: text.length};
   fireEvent(getInput(), 'change', {nativeEvent: {text, selection}});
   sendSelection(text.length);
+}
+
+function makeBold({buffer, select}, text) {
+  act(() => {
+    select(text);
+    buffer.format.toggleMark('bold');
+  });
 }
 
 // React Native's Jest preset models the input without these two behaviours.
@@ -75,26 +90,74 @@ test('a later selection event moves the caret', () => {
 });
 
 test('the selection is restored after a formatting command', () => {
-  const {buffer, select} = renderInput('The sea.');
-  act(() => {
-    select('sea');
-    buffer.format.toggleMark('bold');
-  });
+  makeBold(renderInput('The sea.'), 'sea');
   advanceFrame();
   expect(getNativeView().setSelection).toHaveBeenLastCalledWith(4, 7);
 });
 
 test.each([
   ['The sea.', false],
-  ['The sea 🌊.', Platform.OS === 'ios'],
+  ['The sea 🌊.\n\nDawn.', false],
+  ['The sea 🌊.', isIos],
 ])('formatting %j remounts the input: %s', (markdown, expected) => {
-  const {buffer, select} = renderInput(markdown);
+  const editor = renderInput(markdown);
   const view = getNativeView();
-  act(() => {
-    select('sea');
-    buffer.format.toggleMark('bold');
-  });
+  makeBold(editor, 'sea');
   expect(getNativeView() !== view).toBe(expected);
+});
+
+test.each([
+  ['The sea.\n\nDawn.', false],
+  ['The sea 🌊.\n\nDawn.', isIos],
+])('formatting %j changes the native text: %s', (markdown, expected) => {
+  const editor = renderInput(markdown);
+  makeBold(editor, 'sea');
+  expect(getNativeText() !== editor.buffer.text).toBe(expected);
+});
+
+test('a keystroke after formatting a scene with an emoji adds only its letter', () => {
+  const editor = renderInput('The sea 🌊.\n\n*Dawn* came');
+  makeBold(editor, 'sea');
+  sendKeystroke(`${getNativeText()}.`);
+  expect(editor.buffer.serialize().markdown).toContain(
+    'The **sea** 🌊.\n\n*Dawn* came.',
+  );
+});
+
+test("a keystroke leaves the writer's own U+2029 in the text", () => {
+  const {buffer} = renderInput('Dusk\u2029fell.\n\nDawn');
+  sendKeystroke(`${getNativeText()}.`);
+  expect(buffer.text).toBe('Dusk\u2029fell.\n\nDawn.');
+});
+
+test('on iOS, text entered in a new paragraph inherits the full line height', () => {
+  renderInput('Dusk.');
+  sendKeystroke('Dusk.\n');
+  const separator = screen.UNSAFE_getAllByProps({children: '\n'}).at(-1);
+  expect(separator.props.style.lineHeight).toBe(isIos ? 29 : 14);
+});
+
+test('the caret is scrolled into view when the keyboard shortens the input', () => {
+  renderInput('Dusk.');
+  sendSelection(3);
+  sendLayout(300);
+  advanceFrame();
+  expect(getNativeView().setSelection).toHaveBeenLastCalledWith(3, 3);
+});
+
+test.each([
+  ['a touch that scrolls', ['touchStart', 'scroll'], true],
+  ['a tap after a scroll', ['scroll', 'touchStart'], false],
+])('%s is taken from the input: %j, %s', (description, events, expected) => {
+  renderInput('Dusk.');
+  events.forEach(eventName => fireEvent(getInput(), eventName));
+  const container = screen.UNSAFE_getByProps({collapsable: false});
+  expect(container.props.onMoveShouldSetResponder()).toBe(expected);
+});
+
+test('on Android, the selection is translucent so that its text stays legible', () => {
+  renderInput('Dusk.');
+  expect(colord(getInput().props.selectionColor).alpha() < 1).toBe(!isIos);
 });
 
 test('a restore remounts the input', () => {

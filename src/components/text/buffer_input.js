@@ -11,8 +11,7 @@ import {useManuscriptStyles} from './manuscript_styles';
  *
  * Two inputs may show one buffer. Give `isActive={false}` to the one that the
  * toolbar does not act on, so that commands leave its caret and scroll alone.
- * `ref` has `focus()`, `blur()`, `isFocused()` and `revealSelection(range)`,
- * which selects, highlights and scrolls to `range` without raising the keyboard.
+ * `ref` has `focus()` and `isFocused()`.
  */
 export const BufferInput = observer(function BufferInputView({
   ref,
@@ -26,7 +25,7 @@ export const BufferInput = observer(function BufferInputView({
   onBlur,
 }) {
   const {services, settings} = useStore();
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const {getRunStyle, separatorStyle} = useManuscriptStyles(
     settings.pageFontSize,
   );
@@ -40,9 +39,7 @@ export const BufferInput = observer(function BufferInputView({
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current.focus(),
-    blur: () => inputRef.current.blur(),
     isFocused: () => inputRef.current.isFocused(),
-    revealSelection: range => buffer.revealRange(range),
   }));
 
   useEffect(() => {
@@ -105,6 +102,7 @@ export const BufferInput = observer(function BufferInputView({
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         editable={!isReadOnly}
         autoFocus={hasFocus}
         onChange={handleChange}

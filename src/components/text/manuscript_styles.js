@@ -75,11 +75,8 @@ function createManuscriptStyles(colors, fontSize) {
   }
 
   const paragraphGap = Math.round(fontSize * PARAGRAPH_GAP_RATIO);
-  const separatorStyle = {
-    fontFamily: FONTS.serif,
-    fontSize: Math.round(paragraphGap / 2),
-    lineHeight: paragraphGap,
-  };
+  // A letter typed at the start of a paragraph has this style until it is redrawn.
+  const separatorStyle = {...getRunStyle('body', []), lineHeight: paragraphGap};
   return {getRunStyle, separatorStyle, paragraphGap};
 }
 

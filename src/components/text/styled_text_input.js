@@ -1,67 +1,61 @@
 import {memo, useEffect, useImperativeHandle, useRef, useState} from 'react';
-import {Platform, Text, TextInput} from 'react-native';
+import {Platform, StyleSheet, Text, TextInput, View} from 'react-native';
 
-// Characters outside the scripts and punctuation that the manuscript font has.
-const FALLBACK_FONT_CHARACTER =
-  /[^\t\n -\u052f\u1e00-\u1fff\u2010-\u2027\u2030-\u20bf]/;
+import {applyAlpha} from '../../theme';
+import {useIosRestyling} from './use_ios_restyling';
+import {useScrollResponder} from './use_scroll_responder';
+
+const SELECTION_ALPHA = 0.3;
+// Above the height of a candidate bar, which appears during composition.
+const MIN_KEYBOARD_HEIGHT = 100;
 
 // Android ranks at most 255 overlapping spans, so each run has its whole style.
-const Paragraph = memo(({paragraph, isLast, getRunStyle, separatorStyle}) => (
-  <>
-    {paragraph.runs.map((run, index) => (
-      <Text key={index} style={getRunStyle(paragraph.style, run.styles)}>
-        {run.text}
-      </Text>
-    ))}
-    {!isLast && (
-      <>
-        <Text style={getRunStyle(paragraph.style, [])}>{'\n'}</Text>
-        <Text style={separatorStyle}>{'\n'}</Text>
-      </>
-    )}
-  </>
-));
+const Paragraph = memo(
+  ({paragraph, getRunStyle, separatorStyle, separatorText}) => (
+    <>
+      {paragraph.runs.map((run, index) => (
+        <Text key={index} style={getRunStyle(paragraph.style, run.styles)}>
+          {run.text}
+        </Text>
+      ))}
+      {separatorStyle && (
+        <>
+          <Text style={getRunStyle(paragraph.style, [])}>{'\n'}</Text>
+          <Text style={separatorStyle}>{separatorText}</Text>
+        </>
+      )}
+    </>
+  ),
+);
 
-/** Returns true if iOS would ignore the update, as it does for styles alone. */
-function isIgnoredUpdate(previous, next) {
-  return (
-    Platform.OS === 'ios' &&
-    previous.paragraphs.length === next.paragraphs.length &&
-    next.paragraphs.every(
-      ({text}, index) => text === previous.paragraphs[index].text,
-    ) &&
-    next.paragraphs.some(({text}) => FALLBACK_FONT_CHARACTER.test(text))
-  );
-}
-
-/** Returns a key that changes when only a remount can show the new styles. */
-function useRemountKey(paragraphs, getRunStyle) {
-  const [previous, setPrevious] = useState({paragraphs, getRunStyle, key: 0});
-  if (
-    previous.paragraphs === paragraphs &&
-    previous.getRunStyle === getRunStyle
-  ) {
-    return previous.key;
-  }
-  const key = previous.key + (isIgnoredUpdate(previous, {paragraphs}) ? 1 : 0);
-  setPrevious({paragraphs, getRunStyle, key});
-  return key;
+// iOS derives a translucent highlight from the colour. Android paints it as it is.
+function getSelectionColorProps(color) {
+  return Platform.OS === 'android'
+    ? {
+        selectionColor: applyAlpha(color, SELECTION_ALPHA),
+        cursorColor: color,
+        selectionHandleColor: color,
+      }
+    : {selectionColor: color};
 }
 
 /**
- * A multiline input that draws styled paragraphs and reports plain text, in
- * which paragraphs are joined by "\n\n".
+ * A multiline input that fills its parent, draws styled paragraphs and reports
+ * plain text, in which paragraphs are joined by "\n\n".
  *
  * - `paragraphs`: `[{key, style, text, runs: [{text, styles}]}]`.
  * - `getRunStyle(paragraphStyle, runStyles)`: the complete text style of a run.
  * - `separatorStyle`: the text style of the empty line between paragraphs.
- * - `getSelection()`: the `{start, end}` to show when the native view mounts.
+ * - `getSelection()`: the `{start, end}` to show when the native view mounts,
+ *   and when the keyboard shortens it.
+ * - `selectionColor`: the opaque colour of the caret.
  * - `onChange({text, selection})`, `onSelectionChange(selection)`.
  * - `ref`: `focus()`, `blur()`, `isFocused()` and `setSelection(selection)`,
  *   which also scrolls the selection into view.
  *
- * `style`, `placeholder`, `placeholderTextColor`, `selectionColor`, `editable`,
- * `autoFocus`, `accessibilityLabel`, `onFocus` and `onBlur` are TextInput's.
+ * `style`, `placeholder`, `placeholderTextColor`, `keyboardAppearance`,
+ * `editable`, `autoFocus`, `accessibilityLabel`, `onFocus` and `onBlur` are
+ * TextInput's.
  */
 export function StyledTextInput({
   ref,
@@ -69,6 +63,7 @@ export function StyledTextInput({
   getRunStyle,
   separatorStyle,
   getSelection,
+  selectionColor,
   autoFocus,
   onChange,
   onSelectionChange,
@@ -79,9 +74,11 @@ export function StyledTextInput({
   const inputRef = useRef(null);
   const frameRef = useRef(null);
   const changeSelectionRef = useRef(null);
-  const laidOutKeyRef = useRef(null);
+  const lastLayoutRef = useRef(null);
   const [hasFocus, setHasFocus] = useState(Boolean(autoFocus));
-  const remountKey = useRemountKey(paragraphs, getRunStyle);
+  const scrollResponder = useScrollResponder();
+  const {hasFallbackFont, firstSeparatorText, remountKey, normalizeText} =
+    useIosRestyling(paragraphs, getRunStyle);
 
   // Waiting a frame lets a text update of the same commit reach the view first.
   function setSelection({start, end}) {
@@ -102,7 +99,7 @@ export function StyledTextInput({
   function handleChange({nativeEvent: {text, selection}}) {
     cancelAnimationFrame(frameRef.current);
     changeSelectionRef.current = selection;
-    onChange({text, selection});
+    onChange({text: normalizeText(text), selection});
   }
 
   // A change is followed by its own selection, whose offsets predate any
@@ -113,14 +110,19 @@ export function StyledTextInput({
     const isRepeat =
       changeSelection?.start === selection.start &&
       changeSelection.end === selection.end;
-    if (!isRepeat && laidOutKeyRef.current === remountKey) {
+    if (!isRepeat && lastLayoutRef.current?.remountKey === remountKey) {
       onSelectionChange(selection);
     }
   }
 
-  function handleLayout() {
-    if (laidOutKeyRef.current !== remountKey) {
-      laidOutKeyRef.current = remountKey;
+  // Resizing does not scroll the iOS input, so the keyboard could cover the caret.
+  function handleLayout({nativeEvent: {layout}}) {
+    const lastLayout = lastLayoutRef.current;
+    lastLayoutRef.current = {remountKey, height: layout.height};
+    if (
+      lastLayout?.remountKey !== remountKey ||
+      (hasFocus && lastLayout.height - layout.height >= MIN_KEYBOARD_HEIGHT)
+    ) {
       setSelection(getSelection());
     }
   }
@@ -135,36 +137,54 @@ export function StyledTextInput({
     onBlur?.();
   }
 
+  // Text typed at the start of a paragraph inherits the style of the empty line
+  // above. iOS keeps that style during dictation and composition, and with a
+  // fallback font, so there the line is styled as the paragraph is.
+  function getSeparatorStyle({style, text}) {
+    return hasFallbackFont || (Platform.OS === 'ios' && text === '')
+      ? getRunStyle(style, [])
+      : separatorStyle;
+  }
+
+  function renderParagraph(paragraph, index) {
+    const nextParagraph = paragraphs[index + 1];
+    return (
+      <Paragraph
+        key={paragraph.key}
+        paragraph={paragraph}
+        getRunStyle={getRunStyle}
+        separatorStyle={nextParagraph && getSeparatorStyle(nextParagraph)}
+        separatorText={index === 0 ? firstSeparatorText : '\n'}
+      />
+    );
+  }
+
   return (
-    <TextInput
-      {...inputProps}
-      key={remountKey}
-      ref={inputRef}
-      multiline
-      autoFocus={hasFocus}
-      spellCheck
-      // Smart insert pads a paste with spaces, which hides it from the clipboard match.
-      smartInsertDelete={false}
-      disableFullscreenUI
-      importantForAutofill="no"
-      textAlignVertical="top"
-      underlineColorAndroid="transparent"
-      onChange={handleChange}
-      onSelectionChange={handleSelectionChange}
-      onLayout={handleLayout}
-      onFocus={handleFocus}
-      onBlur={handleBlur}>
-      <Text>
-        {paragraphs.map((paragraph, index) => (
-          <Paragraph
-            key={paragraph.key}
-            paragraph={paragraph}
-            isLast={index === paragraphs.length - 1}
-            getRunStyle={getRunStyle}
-            separatorStyle={separatorStyle}
-          />
-        ))}
-      </Text>
-    </TextInput>
+    <View {...scrollResponder.containerProps} style={styles.container}>
+      <TextInput
+        {...inputProps}
+        {...scrollResponder.inputProps}
+        {...getSelectionColorProps(selectionColor)}
+        key={remountKey}
+        ref={inputRef}
+        multiline
+        autoFocus={hasFocus}
+        spellCheck
+        // Smart insert pads a paste with spaces, which hides it from the clipboard match.
+        smartInsertDelete={false}
+        disableFullscreenUI
+        importantForAutofill="no"
+        textAlignVertical="top"
+        underlineColorAndroid="transparent"
+        onChange={handleChange}
+        onSelectionChange={handleSelectionChange}
+        onLayout={handleLayout}
+        onFocus={handleFocus}
+        onBlur={handleBlur}>
+        <Text>{paragraphs.map(renderParagraph)}</Text>
+      </TextInput>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({container: {flex: 1}});
