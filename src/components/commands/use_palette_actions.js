@@ -31,7 +31,6 @@ export function usePaletteActions() {
         title: t(`commands.titles.${id}`),
         icon,
         shortcut: shortcuts[0],
-
         run: () => commands.run(id),
       }),
     );

@@ -1,5 +1,10 @@
 import {formatSceneLocation} from '../manuscript/node_labels';
 
+function createSceneOptions({scenes}) {
+  const section = scenes.length > 0 && formatSceneLocation(scenes[0]);
+  return scenes.map(scene => ({value: scene.id, label: scene.title, section}));
+}
+
 /**
  * Asks for any scene of `project`, starting with the book of `currentSceneId`.
  * Resolves with its id, or undefined. `options` go to `sheets.pickOption`.
@@ -7,16 +12,14 @@ import {formatSceneLocation} from '../manuscript/node_labels';
 export function pickScene(sheets, project, {currentSceneId, ...options}) {
   const {manuscript} = project;
   const currentBook = manuscript.getScene(currentSceneId)?.book;
-  const scenes = [
-    ...(currentBook?.scenes ?? []),
-    ...manuscript.scenes.filter(scene => scene.book.id !== currentBook?.id),
+  const chapters = [
+    ...(currentBook?.chapters ?? []),
+    ...manuscript.books
+      .filter(book => book !== currentBook)
+      .flatMap(book => book.chapters),
   ];
   return sheets.pickOption({
     ...options,
-    options: scenes.map(scene => ({
-      value: scene.id,
-      label: scene.title,
-      section: formatSceneLocation(scene),
-    })),
+    options: chapters.flatMap(createSceneOptions),
   });
 }

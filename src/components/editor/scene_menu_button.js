@@ -9,9 +9,9 @@ import {splitWords} from '../../editor/word_count';
 import {useInThisSceneSheet} from '../codex/in_this_scene_sheet';
 import {useCreateEntity} from '../codex/use_create_entity';
 import {IconButton} from '../controls/icon_button';
-import {useCreateFlows} from '../manuscript/use_create_flows';
 import {formatSceneLocation} from '../manuscript/node_labels';
 import {useSheets} from '../sheets/sheet_context';
+import {useStore} from '../store_context';
 import {useDivideFlow} from '../transfer/use_divide_flow';
 
 const MAX_NAME_WORD_COUNT = 5;
@@ -30,7 +30,7 @@ function toMenuAction({label, icon, run, isAvailable}, detail) {
 export function SceneMenuButton({session, actions, scene}) {
   const {t} = useTranslation();
   const sheets = useSheets();
-  const {createScene} = useCreateFlows();
+  const {commands} = useStore();
   const showInThisScene = useInThisSceneSheet();
   const createEntity = useCreateEntity();
   const divideScene = useDivideFlow();
@@ -38,12 +38,6 @@ export function SceneMenuButton({session, actions, scene}) {
   function formatItemCount(kind, items = []) {
     const count = items.length;
     return count > 0 ? t(`editor.${kind}.count`, {count}) : undefined;
-  }
-
-  function createNextScene() {
-    const {chapter} = scene;
-    const index = chapter.scenes.findIndex(({id}) => id === scene.id) + 1;
-    return createScene({chapter, index});
   }
 
   function showMenu() {
@@ -81,7 +75,7 @@ export function SceneMenuButton({session, actions, scene}) {
         {
           label: t('editor.actions.newScene'),
           icon: FilePlus,
-          onPress: createNextScene,
+          onPress: () => commands.run('newScene'),
         },
         {
           label: t('divide.title'),

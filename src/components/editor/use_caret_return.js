@@ -7,14 +7,16 @@ import {useStore} from '../store_context';
 
 /**
  * Gives the keyboard focus back to the active page after a sheet, the palette,
- * the find bar or another screen took it. A page that was only being read stays
- * unfocused. Returns the `onBlur` handler of the input in `inputRef`.
+ * the find bar or another screen took it. A page that was only being read, or
+ * whose keyboard the writer had hidden, stays unfocused. Returns the `onBlur`
+ * handler of the input in `inputRef`.
  */
 export function useCaretReturn(session, pane, inputRef) {
   const navigation = useNavigation();
   const sheets = useSheets();
-  const {commands} = useStore();
+  const {commands, services} = useStore();
   const timeoutIdRef = useRef(null);
+  const isKeyboardDismissedRef = useRef(false);
 
   const isCovered = useCallback(
     () =>
@@ -61,10 +63,25 @@ export function useCaretReturn(session, pane, inputRef) {
     return () => disposers.forEach(dispose => dispose());
   }, [isCovered, navigation, restoreFocus, session]);
 
-  return () =>
+  // Android's back button hides the keyboard but leaves the input focused.
+  useEffect(
+    () =>
+      services.softKeyboard.subscribe(isVisible => {
+        isKeyboardDismissedRef.current =
+          !isVisible && !isCovered() && Boolean(inputRef.current?.isFocused());
+      }),
+    [inputRef, isCovered, services],
+  );
+
+  return function handleBlur() {
+    if (isKeyboardDismissedRef.current && session.activePane === pane) {
+      session.stopWriting();
+    }
+    isKeyboardDismissedRef.current = false;
     runIfUncovered(() => {
       if (!inputRef.current?.isFocused()) {
         session.stopWriting();
       }
     });
+  };
 }

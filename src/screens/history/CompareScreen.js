@@ -37,8 +37,8 @@ async function loadComparison(
   sceneId,
   snapshotId,
 ) {
-  const {body} = await history.readSnapshot(sceneId, snapshotId);
   const snapshots = await history.listSnapshots(sceneId);
+  const {body} = await history.readSnapshot(sceneId, snapshotId);
   const hasCurrentText = manuscript.getScene(sceneId)?.isReadOnly === false;
   return {
     snapshot: snapshots.find(snapshot => snapshot.id === snapshotId),
