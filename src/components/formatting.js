@@ -7,6 +7,8 @@ import {isSameYear} from 'date-fns/isSameYear';
 import {i18n} from '../locales';
 
 const numberFormat = new Intl.NumberFormat(i18n.language);
+// i18next's plural lookup is slow, and long lists repeat the same few counts.
+const formattedCounts = new Map();
 
 /** Returns "214,380". */
 export function formatNumber(number) {
@@ -15,7 +17,11 @@ export function formatNumber(number) {
 
 /** Returns "1,284 words". `unit` is a key under `counts` in the strings. */
 export function formatCount(unit, count) {
-  return i18n.t(`counts.${unit}`, {count});
+  const cacheKey = `${count} ${unit}`;
+  if (!formattedCounts.has(cacheKey)) {
+    formattedCounts.set(cacheKey, i18n.t(`counts.${unit}`, {count}));
+  }
+  return formattedCounts.get(cacheKey);
 }
 
 /** Joins the truthy `parts` with a middle dot. */

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {SIZES, useTheme} from '../theme';
@@ -6,7 +7,7 @@ import {SIZES, useTheme} from '../theme';
  * A decorative Lucide icon in the colour role `color`. Import `icon` by path:
  * `import Pencil from 'lucide-react-native/icons/pencil'`.
  */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: LucideIcon,
   size = SIZES.icon,
   color = 'text',
@@ -22,6 +23,6 @@ export function Icon({
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -27,9 +27,13 @@ export function IconButton({
       accessibilityState={{selected: isActive}}
       style={[styles.button, style]}
       {...props}>
-      <View style={[styles.highlight, isActive && styles.active]}>
-        <Icon icon={icon} size={size} color={isActive ? 'accent' : color} />
-      </View>
+      {isActive ? (
+        <View style={styles.highlight}>
+          <Icon icon={icon} size={size} color="accent" />
+        </View>
+      ) : (
+        <Icon icon={icon} size={size} color={color} />
+      )}
     </Touchable>
   );
 }
@@ -47,6 +51,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADII.control,
     alignItems: 'center',
     justifyContent: 'center',
+    backgroundColor: colors.accentBackground,
   },
-  active: {backgroundColor: colors.accentBackground},
 }));

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {i18n} from '../../locales';
 import {SPACING} from '../../theme';
 import {Button} from '../controls/button';
 import {useRunAction} from '../use_run_action';
@@ -17,7 +17,6 @@ const LABEL_KEYS = {
 
 /** The button that appends a node of `kind` to `parent`. */
 export const AddRow = observer(function AddRow({kind, parent}) {
-  const {t} = useTranslation();
   const runAction = useRunAction();
   const {createAct, createChapter, createScene} = useCreateFlows();
   const create = {
@@ -25,14 +24,17 @@ export const AddRow = observer(function AddRow({kind, parent}) {
     chapter: () => createChapter(parent),
     scene: () => createScene({chapter: parent}),
   }[kind];
-  const label = t(LABEL_KEYS[kind]);
+  const label = i18n.t(LABEL_KEYS[kind]);
   const button = (
     <Button
       variant="plain"
       isCompact
       icon={Plus}
       label={label}
-      accessibilityLabel={t('manuscript.addTo', {label, name: parent.title})}
+      accessibilityLabel={i18n.t('manuscript.addTo', {
+        label,
+        name: parent.title,
+      })}
       onPress={() => runAction(create)}
       style={[styles.button, styles[kind]]}
     />

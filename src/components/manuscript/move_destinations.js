@@ -2,26 +2,21 @@ import {i18n} from '../../locales';
 import {formatCount} from '../formatting';
 import {formatNodeLabel} from './node_labels';
 
-function createOption(parent, unit) {
+function createOption(parent, unit, section) {
   return {
     value: parent,
     label: formatNodeLabel(parent),
     detail: formatCount(unit, parent[unit].length),
-    section: parent.kind === 'book' ? undefined : formatNodeLabel(parent.book),
+    section,
   };
 }
 
 function listSceneDestinations(book) {
+  const section = formatNodeLabel(book);
   if (book.chapters.length === 0) {
-    return [
-      {
-        value: book.acts[0],
-        label: i18n.t('create.chapter'),
-        section: formatNodeLabel(book),
-      },
-    ];
+    return [{value: book.acts[0], label: i18n.t('create.chapter'), section}];
   }
-  return book.chapters.map(chapter => createOption(chapter, 'scenes'));
+  return book.chapters.map(chapter => createOption(chapter, 'scenes', section));
 }
 
 /**
@@ -34,7 +29,9 @@ export function listMoveDestinations(node, books) {
       return books.flatMap(listSceneDestinations);
     case 'chapter':
       return books.flatMap(book =>
-        book.acts.map(act => createOption(act, 'chapters')),
+        book.acts.map(act =>
+          createOption(act, 'chapters', formatNodeLabel(book)),
+        ),
       );
     default:
       return books.map(book => createOption(book, 'acts'));

@@ -15,6 +15,12 @@ const ROMAN_UNITS = [
 ];
 const MAX_ROMAN_NUMBER = 39;
 const LEADING_NUMERAL = /^(\d+|[IVXL]+)\b/;
+const ORDINAL_PREFIXES = Object.fromEntries(
+  ['book', 'act', 'chapter'].map(kind => [
+    kind,
+    i18n.t(`ordinals.${kind}`, {number: ''}).toLowerCase(),
+  ]),
+);
 
 function formatRomanNumeral(number) {
   if (number > MAX_ROMAN_NUMBER) {
@@ -31,9 +37,9 @@ export function formatOrdinal(kind, number) {
 }
 
 function hasOrdinalInTitle({kind, title}) {
-  const prefix = i18n.t(`ordinals.${kind}`, {number: ''});
+  const prefix = ORDINAL_PREFIXES[kind];
   return (
-    title.toLowerCase().startsWith(prefix.toLowerCase()) &&
+    title.toLowerCase().startsWith(prefix) &&
     LEADING_NUMERAL.test(title.slice(prefix.length))
   );
 }

@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {observer} from 'mobx-react';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +7,7 @@ import {buildOutlineRows, listOutlineDropTargets} from '../../domain/outline';
 import {SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Icon} from '../icon';
+import {GripIcon} from '../reorder/grip_icon';
 import {ReorderableList} from '../reorder/reorderable_list';
 import {useStore} from '../store_context';
 import {useRunAction} from '../use_run_action';
@@ -23,7 +23,7 @@ function HandleHint() {
   const {t} = useTranslation();
   return (
     <View style={styles.hint}>
-      <Icon icon={GripVertical} size={SIZES.iconSmall} color="textSecondary" />
+      <Icon icon={GripIcon} size={SIZES.iconSmall} color="textSecondary" />
       <AppText variant="caption" color="textSecondary" style={styles.hintText}>
         {t('manuscript.handleHint')}
       </AppText>

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {CHAPTER_STATUSES} from '../../domain/chapter_statuses';
+import {i18n} from '../../locales';
 import {SIZES, STATUS_COLORS} from '../../theme';
 import {Chip} from '../controls/chip';
 import {useStore} from '../store_context';
@@ -10,20 +10,19 @@ import {useRunAction} from '../use_run_action';
 
 /** The status chip of `chapter`, which opens the system's menu of statuses. */
 export const StatusMenu = observer(function StatusMenu({chapter}) {
-  const {t} = useTranslation();
   const {project, services} = useStore();
   const runAction = useRunAction();
-  const statusLabel = t(`chapterStatuses.${chapter.status}`);
+  const statusLabel = i18n.t(`chapterStatuses.${chapter.status}`);
   return (
     <services.Menu
-      title={t('manuscript.status')}
-      accessibilityLabel={t('manuscript.statusOf', {
+      title={i18n.t('manuscript.status')}
+      accessibilityLabel={i18n.t('manuscript.statusOf', {
         name: chapter.title,
         status: statusLabel,
       })}
       actions={CHAPTER_STATUSES.map(status => ({
         id: status,
-        title: t(`chapterStatuses.${status}`),
+        title: i18n.t(`chapterStatuses.${status}`),
         isSelected: status === chapter.status,
       }))}
       onSelect={status =>

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {CHAPTER_STATUSES} from '../../domain/chapter_statuses';
+import {i18n} from '../../locales';
 import {RADII, SPACING, STATUS_COLORS, useTheme} from '../../theme';
 import {CardSegment} from '../cells/card';
 import {formatCount, joinDetails} from '../formatting';
@@ -48,14 +48,13 @@ export const BookRow = observer(function BookRow({
   isLast,
   onPress,
 }) {
-  const {t} = useTranslation();
   const statusCounts = countByStatus(book.chapters);
   const size = joinDetails(
     formatCount('chapters', book.chapters.length),
     formatCount('words', book.wordCount),
   );
   const progress = statusCounts.map(
-    ({status, count}) => `${t(`chapterStatuses.${status}`)}: ${count}`,
+    ({status, count}) => `${i18n.t(`chapterStatuses.${status}`)}: ${count}`,
   );
   return (
     <CardSegment isFirst={rowIndex === 0} isLast={isLast}>

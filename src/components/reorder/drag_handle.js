@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useContext} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import {SIZES} from '../../theme';
 import {IconButton} from '../controls/icon_button';
 import {useSheets} from '../sheets/sheet_context';
 import {useDragGesture} from '../use_drag_gesture';
+import {GripIcon} from './grip_icon';
 import {ReorderContext} from './reorderable_list';
 import {MOVE_ACTIONS, useMoveActions} from './use_move_actions';
 
@@ -42,7 +42,7 @@ export function DragHandle({rowIndex, label, onPress}) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
         <IconButton
-          icon={GripVertical}
+          icon={GripIcon}
           size={SIZES.iconMedium}
           color="textSecondary"
           label={i18n.t('common.moreFor', {name: label})}

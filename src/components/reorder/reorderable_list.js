@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {
   createContext,
   useCallback,
@@ -20,6 +19,7 @@ import {Icon} from '../icon';
 import {ScreenList} from '../layout/screen_content';
 import {useContentMargin} from '../layout/use_content_margin';
 import {DragSession, getFlatDropTargets} from './drag_session';
+import {GripIcon} from './grip_icon';
 
 const INDICATOR_HEIGHT = 3;
 
@@ -49,7 +49,7 @@ function DragOverlay({label, pointerY, gapY}) {
         <AppText variant="bodyMedium" numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-        <Icon icon={GripVertical} size={SIZES.iconMedium} color="accent" />
+        <Icon icon={GripIcon} size={SIZES.iconMedium} color="accent" />
       </Animated.View>
     </View>
   );

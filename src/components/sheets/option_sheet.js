@@ -77,7 +77,7 @@ export function OptionSheet({
   const [values, setValues] = useState(initialValues);
   const [query, setQuery] = useState('');
   const isLong = options.length > MAX_SHORT_LIST_LENGTH;
-  const visibleOptions = filterOptions(options, query);
+  const visibleOptions = query ? filterOptions(options, query) : options;
 
   function toggleValue(value) {
     setValues(

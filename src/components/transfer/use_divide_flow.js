@@ -1,12 +1,10 @@
-import {useTranslation} from 'react-i18next';
-
+import {i18n} from '../../locales';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {DivideSheet} from './divide_sheet';
 
 /** Returns `divideScene(sceneId)`, which rejects if the scene cannot be read. */
 export function useDivideFlow() {
-  const {t} = useTranslation();
   const {transfer, notices} = useStore();
   const sheets = useSheets();
 
@@ -15,7 +13,7 @@ export function useDivideFlow() {
     const count = await sheets.open(DivideSheet, {division});
     if (count) {
       const key = division.project.saveError ? 'divide.pending' : 'divide.done';
-      notices.show({message: t(key, {count})});
+      notices.show({message: i18n.t(key, {count})});
     }
   };
 }

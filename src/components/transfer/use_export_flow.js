@@ -1,5 +1,4 @@
-import {useTranslation} from 'react-i18next';
-
+import {i18n} from '../../locales';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {ExportSheet} from './export_sheet';
@@ -10,7 +9,6 @@ import {ExportSheet} from './export_sheet';
  * the current book and all its chapters.
  */
 export function useExportFlow() {
-  const {t} = useTranslation();
   const store = useStore();
   const sheets = useSheets();
 
@@ -24,7 +22,7 @@ export function useExportFlow() {
       initialChoices: {format, bookId, chapterIds},
     });
     if (fileName) {
-      store.notices.show({message: t('export.done', {fileName})});
+      store.notices.show({message: i18n.t('export.done', {fileName})});
     }
   }
 
