@@ -46,3 +46,10 @@ test('a two-digit marker is deleted whole', () => {
   editor.pressBackspace();
   expect(editor.buffer.text).toBe('a¹²³⁴⁵⁶⁷⁸⁹');
 });
+
+test('a definition that no marker cites is listed apart', () => {
+  const {buffer} = openEditor('Salt.[^1]\n\n[^1]: Cited.\n\n[^b]: Spare.');
+  expect(buffer.footnotes.unreferencedItems).toEqual([
+    {id: 'b', text: 'Spare.'},
+  ]);
+});

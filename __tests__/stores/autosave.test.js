@@ -57,6 +57,15 @@ describe('autosave', () => {
     expect(await readSceneText(project, scenes[0].id)).toContain('late');
   });
 
+  test('writes a word that the keyboard commits after Back', async () => {
+    const {project, scenes} = await createTestProject({Dock: ''});
+    const document = await typeInScene(project, scenes[0].id, 'The ');
+    document.leave();
+    typeAtEnd(document, 'gate');
+    await jest.advanceTimersByTimeAsync(1500);
+    expect(await readSceneText(project, scenes[0].id)).toContain('The gate');
+  });
+
   test('keeps two scenes apart when one opens right after an edit of the other', async () => {
     const {store, project, scenes} = await createTestProject({
       A: 'Ash',

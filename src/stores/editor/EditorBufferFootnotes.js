@@ -12,7 +12,11 @@ import {schema} from '../../editor/schema';
 export class EditorBufferFootnotes {
   constructor(buffer) {
     this.buffer = buffer;
-    makeObservable(this, {items: computed, atCaret: computedStruct});
+    makeObservable(this, {
+      items: computed,
+      unreferencedItems: computed,
+      atCaret: computedStruct,
+    });
   }
 
   /**
@@ -21,6 +25,14 @@ export class EditorBufferFootnotes {
    */
   get items() {
     return listFootnotes(this.buffer.layout);
+  }
+
+  /** `[{id, text}]` for the definitions in the file that no marker cites. */
+  get unreferencedItems() {
+    const {definitions, referencedLabels} = this.buffer.source;
+    return [...definitions]
+      .filter(([label]) => !referencedLabels.has(label))
+      .map(([id, {text}]) => ({id, text}));
   }
 
   /** The item whose marker touches the caret, or null. */

@@ -35,6 +35,8 @@ export class EditorBufferState {
   editorState = null;
   /** The text layout of `editorState.doc`. For the buffer's collaborators. */
   layout = null;
+  /** What `parseContent` keeps of the stored Markdown. For the buffer's collaborators. */
+  source = null;
   /** Unique to this buffer and renewed by `replaceContent`. Keys the input. */
   contentKey = null;
   /** The range that `revealRange` highlights until the next edit, or null. */
@@ -46,6 +48,7 @@ export class EditorBufferState {
     makeObservable(this, {
       editorState: observableRef,
       layout: observableRef,
+      source: observableRef,
       contentKey: observable,
       revealedRange: observableRef,
       selection: computedStruct,
