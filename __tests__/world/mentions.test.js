@@ -64,6 +64,24 @@ test('an edit that changes no name searches no scene again', async () => {
   expect(world.mentions.results.get(scenes[0].id)).toBe(result);
 });
 
+test('saving a scene recomputes no appearances', async () => {
+  const {world, store, project, scenes} = await createTestWorld({A: 'Ilse.'});
+  const [id] = addCharacters(world, 'Ilse');
+  await world.mentions.refresh();
+  const appearances = world.mentions.listAppearances(id);
+  await typeInScene(project, scenes[0].id, ' She left.');
+  await store.flush();
+  expect(world.mentions.listAppearances(id)).toBe(appearances);
+});
+
+test('a new point of view counts at the next refresh', async () => {
+  const {world, project, scenes} = await createTestWorld({A: 'I left.'});
+  const [povEntityId] = addCharacters(world, 'Ilse');
+  await world.mentions.refresh();
+  project.manuscript.updateScene(scenes[0].id, {povEntityId});
+  expect(await listSceneTitles(world, povEntityId)).toEqual(['A']);
+});
+
 test('an aborted refresh searches nothing and reports no failure', async () => {
   const {world} = await createTestWorld({A: 'Ilse.'});
   await world.mentions.refresh(AbortSignal.abort());

@@ -1,13 +1,19 @@
 import {findMatches, foldText} from './text_search';
 
 // Thai, Lao, Myanmar, Khmer, kana, Han and Hangul put no space after a name.
-const UNSPACED_CHARACTERS =
-  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
+const UNSPACED_CHARACTER =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+// A run of katakana is one word. The middle dot, U+30FB, separates two.
+const KATAKANA_PAIR = /^[\u30a1-\u30fa\u30fc]{2}$/;
+// Korean attaches particles to the end of a name, but has a space before it.
+const HANGUL_PAIR = /^[\uac00-\ud7af]{2}$/;
+const COMBINING_MARK_START = /^\p{M}/u;
 const WORD = /[\p{L}\p{M}\p{Nd}]+/gu;
-// Runs of common Latin, Greek, Cyrillic, Hebrew and Arabic letters. They only
-// select the names worth searching for, and match three times as fast as WORD.
+// Runs of common Latin, Greek, Cyrillic, Hebrew and Arabic letters, and single
+// letters of South and East Asian scripts. They only select the names worth
+// searching for, and match three times as fast as WORD.
 const INDEX_KEY =
-  /[a-z0-9\u00df-\u00f6\u00f8-\u024f\u03ac-\u03ce\u0430-\u045f\u05d0-\u05ea\u0621-\u064a]+/g;
+  /[a-z0-9\u00df-\u00f6\u00f8-\u024f\u03ac-\u03ce\u0430-\u045f\u05d0-\u05ea\u0621-\u064a]+|[\u0900-\u17ff\u3040-\ud7af]/g;
 const WORD_END = /[\p{L}\p{M}\p{Nd}]$/u;
 const WORD_START = /^[\p{L}\p{M}\p{Nd}]/u;
 // The rest of a contraction: "Don't" does not mention Don.
@@ -17,15 +23,30 @@ const NO_KEY = '';
 // A character beyond the basic plane takes two code units.
 const CONTEXT_LENGTH = 2;
 
-function maskUnspacedCharacters(text) {
-  return text.replace(UNSPACED_CHARACTERS, ' ');
+function getCharactersAround(text, offset) {
+  return text.slice(Math.max(0, offset - 1), offset + 1);
 }
 
-function isWordBoundary(maskedText, offset) {
-  const start = Math.max(0, offset - CONTEXT_LENGTH);
-  return !(
-    WORD_END.test(maskedText.slice(start, offset)) &&
-    WORD_START.test(maskedText.slice(offset, offset + CONTEXT_LENGTH))
+function isWordBoundary(text, offset) {
+  const before = text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset);
+  const after = text.slice(offset, offset + CONTEXT_LENGTH);
+  if (!WORD_END.test(before) || !WORD_START.test(after)) {
+    return true;
+  }
+  const characters = getCharactersAround(text, offset);
+  return (
+    UNSPACED_CHARACTER.test(characters) &&
+    !KATAKANA_PAIR.test(characters) &&
+    !COMBINING_MARK_START.test(after)
+  );
+}
+
+function isWholeWord(text, {start, end}) {
+  return (
+    isWordBoundary(text, start) &&
+    isWordBoundary(text, end) &&
+    !HANGUL_PAIR.test(getCharactersAround(text, start)) &&
+    !NEGATION_SUFFIX.test(text.slice(end, end + 3))
   );
 }
 
@@ -35,7 +56,7 @@ function isLowerCase(text) {
 
 function createPattern(name, entityId) {
   const foldedName = foldText(name);
-  const words = maskUnspacedCharacters(foldedName).match(WORD) ?? [];
+  const words = foldedName.match(WORD) ?? [];
   return {
     entityId,
     foldedName,
@@ -87,12 +108,9 @@ function keepLongestMatches(matches) {
  */
 export function findMentions(text, {patternsByKey}) {
   const foldedText = foldText(text);
-  const maskedText = maskUnspacedCharacters(foldedText);
-  const isMention = (pattern, {start, end}) =>
-    isWordBoundary(maskedText, start) &&
-    isWordBoundary(maskedText, end) &&
-    !NEGATION_SUFFIX.test(maskedText.slice(end, end + 3)) &&
-    !(pattern.needsCapital && isLowerCase(text.slice(start, end)));
+  const isMention = (pattern, range) =>
+    isWholeWord(foldedText, range) &&
+    !(pattern.needsCapital && isLowerCase(text.slice(range.start, range.end)));
   const textKeys = new Set(foldedText.match(INDEX_KEY)).add(NO_KEY);
   const matches = [...textKeys]
     .filter(key => patternsByKey.has(key))

@@ -17,7 +17,7 @@ import {processInTimeSlices} from '../../utils/time_slices';
  * `refresh`, which the Codex's screens call, and never while the writer types.
  */
 export class MentionIndex {
-  /** Scene id → `{text, nameIndex, summaries}` as of the last refresh, or null before it. */
+  /** Scene id → `{text, povEntityId, nameIndex, summaries}` as of the last refresh, or null before it. */
   results = null;
   /** `{completedCount, totalCount}` while scenes are being read, else null. */
   progress = null;
@@ -54,11 +54,13 @@ export class MentionIndex {
     return this.results !== null;
   }
 
+  /** Reads no scene's `entry`, so an autosave does not recompute it. */
   get appearancesByEntityId() {
     const appearancesById = new Map();
     for (const scene of this.project.manuscript.scenes) {
       const result = this.results?.get(scene.id);
-      for (const appearance of listSceneAppearances(scene, result)) {
+      const appearances = result ? listSceneAppearances(scene, result) : [];
+      for (const appearance of appearances) {
         if (!appearancesById.has(appearance.entityId)) {
           appearancesById.set(appearance.entityId, []);
         }
@@ -79,7 +81,7 @@ export class MentionIndex {
 
   /** Returns the appearances of the existing entities in `scene`, whose text is `text`. */
   listCast(scene, text) {
-    return listSceneAppearances(scene, this.searchScene(scene.id, text)).filter(
+    return listSceneAppearances(scene, this.searchScene(scene, text)).filter(
       ({entityId}) => this.project.entities.get(entityId),
     );
   }
@@ -105,14 +107,12 @@ export class MentionIndex {
         throwIfAborted();
         this.setStatus({progress});
       };
-      const texts = await this.project.texts.loadTexts({onProgress});
-      await processInTimeSlices(
-        [...texts].filter(([id, text]) => !this.isCached(id, text)),
-        ([id, text]) => {
-          throwIfAborted();
-          this.searchScene(id, text);
-        },
-      );
+      const {manuscript, texts} = this.project;
+      const textsById = await texts.loadTexts({onProgress});
+      await processInTimeSlices(manuscript.scenes, scene => {
+        throwIfAborted();
+        this.searchScene(scene, textsById.get(scene.id) ?? '');
+      });
       const isUnchanged =
         this.isReady &&
         [...this.cachedResults].every(
@@ -124,18 +124,18 @@ export class MentionIndex {
     }
   }
 
-  isCached(sceneId, text) {
-    const result = this.cachedResults.get(sceneId);
-    return result?.text === text && result.nameIndex === this.nameIndex;
-  }
-
-  searchScene(sceneId, text) {
-    if (!this.isCached(sceneId, text)) {
-      const {nameIndex} = this;
+  searchScene({id, povEntityId}, text) {
+    const {nameIndex} = this;
+    const result = this.cachedResults.get(id);
+    const isCurrent =
+      result?.text === text &&
+      result.povEntityId === povEntityId &&
+      result.nameIndex === nameIndex;
+    if (!isCurrent) {
       const summaries = summarizeMentions(text, nameIndex);
-      this.cachedResults.set(sceneId, {text, nameIndex, summaries});
+      this.cachedResults.set(id, {text, povEntityId, nameIndex, summaries});
     }
-    return this.cachedResults.get(sceneId);
+    return this.cachedResults.get(id);
   }
 
   setStatus({results = this.results, progress = null, hasFailed = false}) {
@@ -146,16 +146,14 @@ export class MentionIndex {
 }
 
 // The point of view comes first, then the others in order of first mention.
-function listSceneAppearances(scene, result) {
-  const {povEntityId} = scene;
-  const mentionedIds = result ? result.summaries.keys() : [];
-  return [...new Set([povEntityId, ...mentionedIds])]
+function listSceneAppearances(scene, {text, povEntityId, summaries}) {
+  return [...new Set([povEntityId, ...summaries.keys()])]
     .filter(Boolean)
     .map(entityId => ({
       entityId,
       scene,
       isPov: entityId === povEntityId,
-      mention: result?.summaries.get(entityId),
-      text: result?.text,
+      mention: summaries.get(entityId),
+      text,
     }));
 }

@@ -9,6 +9,7 @@ import {
   listDistinctTexts,
   listFieldValues,
 } from '../../domain/world/fields';
+import {memoizeByIdentity} from '../../editor/memoize';
 import {i18n} from '../../locales';
 import {EntitySearch, foldAccents} from './EntitySearch';
 import {EntityTimeline} from './EntityTimeline';
@@ -19,9 +20,11 @@ import {Relationships} from './Relationships';
 
 // Hermes crosses into native code for each localeCompare, so names are sorted
 // by a key without case and accents.
+const getSortKey = memoizeByIdentity(entity => foldAccents(entity.name));
+
 function sortByName(entities) {
   return entities
-    .map(entity => ({entity, key: foldAccents(entity.name)}))
+    .map(entity => ({entity, key: getSortKey(entity)}))
     .sort((left, right) => (left.key > right.key) - (left.key < right.key))
     .map(({entity}) => entity);
 }
@@ -63,12 +66,15 @@ export class WorldStore {
 
   /** `[{type, entities}]` for every type, then for entities whose type is gone. */
   get groups() {
-    return [...this.entityTypes, this.types.fallbackType]
-      .map(type => ({
-        type,
-        entities: this.entities.filter(entity => this.getType(entity) === type),
-      }))
-      .filter(({type, entities}) => !type.isFallback || entities.length > 0);
+    const groups = this.entityTypes.map(type => ({type, entities: []}));
+    const fallbackGroup = {type: this.types.fallbackType, entities: []};
+    for (const entity of this.entities) {
+      const group = groups.find(({type}) => type.id === entity.typeId);
+      (group ?? fallbackGroup).entities.push(entity);
+    }
+    return fallbackGroup.entities.length > 0
+      ? [...groups, fallbackGroup]
+      : groups;
   }
 
   getEntity(entityId) {

@@ -23,10 +23,7 @@ export const EntityHeading = observer(function EntityHeading({entity, image}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {project, services} = useStore();
-  const {mentions} = project.world;
-  const appearances = mentions.isReady
-    ? mentions.listAppearances(entity.id)
-    : [];
+  const appearances = project.world.mentions.listAppearances(entity.id);
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
