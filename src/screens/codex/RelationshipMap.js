@@ -76,8 +76,13 @@ const MapContent = observer(function MapContent({entityId = null}) {
     const relationship = await sheets.open(RelationshipSheet, {
       relationship: {fromId: isShown(selectedId) ? selectedId : null},
     });
-    if (relationship) {
-      setSelectedId(relationship.fromId);
+    if (!relationship) {
+      return;
+    }
+    const {fromId, toId} = relationship;
+    setSelectedId(fromId);
+    if (!isShown(fromId) || !isShown(toId)) {
+      updateFilters({typeIds: [], centerId: filters.centerId && fromId});
     }
   }
 

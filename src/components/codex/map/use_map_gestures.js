@@ -24,6 +24,7 @@ const MIN_PAN_DISTANCE = 6;
  * Returns `{gesture, dragPoint}` for a canvas of `size`. One finger drags the
  * node under it, or else pans; two fingers zoom; a tap selects. `dragPoint` is a
  * shared value that holds the dragged node's position on the map.
+ * `onDragEnd(entityId, point)` gets no arguments if the drag was cancelled.
  */
 export function useMapGestures({
   nodes,
@@ -51,6 +52,15 @@ export function useMapGestures({
     return findNodeAt(targets.get(), point, radius, live.get(), size);
   }
 
+  // A second finger means a pinch, even if the first one landed on a node.
+  function cancelDrag() {
+    'worklet';
+    if (grab.get()) {
+      grab.set(null);
+      scheduleOnRN(onDragEnd);
+    }
+  }
+
   const pan = usePanGesture({
     minDistance: MIN_PAN_DISTANCE,
     averageTouches: true,
@@ -65,7 +75,7 @@ export function useMapGestures({
     },
     onActivate: ({numberOfPointers}) => {
       if (numberOfPointers > 1) {
-        grab.set(null);
+        cancelDrag();
       } else if (grab.get()) {
         const {id, x, y} = grab.get().node;
         dragPoint.set({x, y});
@@ -73,6 +83,10 @@ export function useMapGestures({
       }
     },
     onUpdate: event => {
+      // `event.x` is the midpoint of all fingers, so a node would jump to it.
+      if (event.numberOfPointers > 1) {
+        cancelDrag();
+      }
       const {x, y, scale} = live.get();
       const origin = grab.get();
       if (origin) {
@@ -89,13 +103,10 @@ export function useMapGestures({
       }
     },
     onDeactivate: ({canceled}) => {
-      if (grab.get()) {
-        scheduleOnRN(
-          onDragEnd,
-          grab.get().node.id,
-          canceled ? null : dragPoint.get(),
-        );
+      if (grab.get() && !canceled) {
+        scheduleOnRN(onDragEnd, grab.get().node.id, dragPoint.get());
       } else {
+        cancelDrag();
         scheduleOnRN(commit, live.get());
       }
     },
@@ -104,11 +115,10 @@ export function useMapGestures({
 
   const pinch = usePinchGesture({
     onUpdate: ({scaleChange, focalX, focalY}) => {
-      if (!grab.get()) {
-        live.set(
-          zoomViewport(live.get(), scaleChange, {x: focalX, y: focalY}, size),
-        );
-      }
+      cancelDrag();
+      live.set(
+        zoomViewport(live.get(), scaleChange, {x: focalX, y: focalY}, size),
+      );
     },
     onDeactivate: () => scheduleOnRN(commit, live.get()),
   });
