@@ -90,6 +90,23 @@ test('an invalid number is explained beside its field, and kept', async ({
   );
 });
 
+test('a tapped field is ready for typing', async ({page}) => {
+  await openEntity(page, 'Ilse Marrow');
+  await getFieldRow(page, 'Goal: .*').click();
+  await expect(
+    getSheet(page).getByRole('textbox', {name: 'Goal'}),
+  ).toBeFocused();
+});
+
+test('editing one field keeps the others', async ({page}) => {
+  await openEntity(page, 'Ilse Marrow');
+  await getFieldRow(page, 'Age: 29').click();
+  await fillField(page, 'Age', '30');
+  await saveSheet(page);
+  await expect(getFieldRow(page, 'Age: 30')).toBeVisible();
+  await expect(getFieldRow(page, 'Home: Old Harbour')).toBeVisible();
+});
+
 test('closing an edited form asks first', async ({page}) => {
   await openEntity(page, 'Ilse Marrow');
   await getButton(page, 'Edit entry').click();

@@ -118,6 +118,9 @@ test.each([
   ['nemesis', 'nemesis of'],
   ['boss', 'boss of'],
   ['loves', 'loves'],
+  ['protégé', 'protégé of'],
+  ['betrayed', 'betrayed'],
+  ['мать', 'мать'],
   ['lives in', 'lives in'],
 ])('the role “%s” reads “%s”', (role, expectedLabel) => {
   expect(formatRole(role)).toBe(expectedLabel);

@@ -1,3 +1,4 @@
+import {formatStateSummary} from '../../src/components/codex/world_labels';
 import {restartApp} from '../support/app';
 import {createTestWorld} from './support/world';
 
@@ -130,4 +131,16 @@ test('changes survive a restart', async () => {
   await store.flush();
   const {project} = await restartApp(store);
   expect(getField('age', 'B1a', project.world).value).toBe(30);
+});
+
+test('a summary includes the most recently changed value', async () => {
+  const {world, scenes} = await createTestWorld({A: ''});
+  const anchorId = scenes[0].id;
+  const id = world.addEntity('character', 'Agnes', {
+    values: {age: 60, role: 'Keeper'},
+  });
+  world.timeline.saveChange(id, {anchorId, values: {status: 'Dead'}});
+  expect(formatStateSummary(world, world.getEntity(id), anchorId)).toBe(
+    'Age 60 · Status: Dead',
+  );
 });

@@ -82,6 +82,10 @@ const seriesStates = {
     await openIlse(page);
     await openSheet(page, 'Edit entry');
   },
+  async value_sheet(page) {
+    await openIlse(page);
+    await openSheet(page, /^Goal:/);
+  },
   async as_of_sheet(page) {
     await openIlse(page);
     await getButton(page, 'Next change').click();
@@ -130,7 +134,7 @@ const seriesStates = {
     await openSampleCodex(page);
     await openMap(page);
     const {x, y} = await getButton(page, 'Tam Reddle').boundingBox();
-    await page.mouse.move(x + 4, y + 4);
+    await page.mouse.move(x + 20, y + 20);
     await page.mouse.down();
     await page.mouse.move(x - 70, y + 10, {steps: 8});
   },

@@ -10,12 +10,12 @@ import {useStore} from '../store_context';
 import {useSheetForm} from './use_sheet_form';
 import {createDrafts, parseDrafts} from './value_drafts';
 import {ValueInputs} from './value_inputs';
-import {formatAnchor} from './world_labels';
+import {formatFirstChangeHint} from './world_labels';
 
-const ALIAS_SEPARATOR = /[,，、\n]/;
+const ALIAS_SEPARATOR = /[,，、،\n]/;
 
 /** Edits the name, aliases and base values of `entity`. */
-export function EntitySheet({entity, close}) {
+export function EntitySheet({entity, shouldFocusAliases = false, close}) {
   const {t} = useTranslation();
   const {world} = useStore().project;
   const [fields] = useState(() => world.getFields(entity));
@@ -29,15 +29,6 @@ export function EntitySheet({entity, close}) {
     {default: 'name'},
   );
   const {draft, errors} = form;
-  const changes = world.timeline.listChanges(entity);
-
-  function getHint({key}) {
-    const change = changes.find(({values}) => key in values);
-    const anchor = change && world.timeline.getAnchor(change.anchorId);
-    return (
-      anchor && t('world.entity.changesLater', {anchor: formatAnchor(anchor)})
-    );
-  }
 
   function save() {
     const aliases =
@@ -59,7 +50,7 @@ export function EntitySheet({entity, close}) {
   return (
     <Sheet
       title={t('world.entity.editTitle')}
-      subtitle={changes.length > 0 && t('world.entity.editSubtitle')}
+      subtitle={fields.length > 0 && t('world.entity.editSubtitle')}
       isDirty={form.isDirty}
       footer={
         <Button label={t('common.save')} onPress={() => form.submit(save)} />
@@ -77,6 +68,7 @@ export function EntitySheet({entity, close}) {
         hint={t('world.entity.aliasesHint')}
         value={draft.aliasText}
         error={errors.aliasText}
+        autoFocus={shouldFocusAliases}
         autoCorrect={false}
         onChangeText={aliasText => form.update({aliasText})}
       />
@@ -84,7 +76,7 @@ export function EntitySheet({entity, close}) {
         fields={fields}
         entityId={entity.id}
         form={form}
-        getHint={getHint}
+        getHint={field => formatFirstChangeHint(world, entity, field)}
       />
     </Sheet>
   );

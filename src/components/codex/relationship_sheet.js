@@ -25,7 +25,7 @@ const INPUTS_BY_ERROR_CODE = {
 };
 
 /** Returns `deleteRelationship(relationship)`, which asks first and resolves with whether it was deleted. */
-export function useDeleteRelationship() {
+function useDeleteRelationship() {
   const {t} = useTranslation();
   const {world} = useStore().project;
   const sheets = useSheets();

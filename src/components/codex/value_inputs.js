@@ -14,10 +14,21 @@ const NUMBER_KEYBOARD =
 
 const MAX_SINGLE_LINE_LENGTH = 32;
 
-function ValueInput({field, entityId, draft, onChange, error, hint}) {
+/** The input for one `field`. With `isOnlyInput`, a typed one takes the focus, and text gets several lines. */
+export function ValueInput({
+  field,
+  entityId,
+  draft,
+  onChange,
+  error,
+  hint,
+  isOnlyInput = false,
+}) {
   const {t} = useTranslation();
   // Decided once, because a native input loses focus when `multiline` changes.
-  const [isLong] = useState(draft?.length > MAX_SINGLE_LINE_LENGTH);
+  const [isLong] = useState(
+    isOnlyInput || draft?.length > MAX_SINGLE_LINE_LENGTH,
+  );
   const props = {label: field.label, hint};
   switch (field.kind) {
     case 'date':
@@ -57,7 +68,8 @@ function ValueInput({field, entityId, draft, onChange, error, hint}) {
           error={error}
           value={draft}
           onChangeText={onChange}
-          multiline={isLong}
+          autoFocus={isOnlyInput}
+          multiline={field.kind === 'text' && isLong}
           keyboardType={field.kind === 'number' ? NUMBER_KEYBOARD : 'default'}
         />
       );

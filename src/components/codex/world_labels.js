@@ -1,7 +1,10 @@
+import {SERIES_START} from '../../domain/world/entity_state';
 import {isNounRole} from '../../domain/world/roles';
 import {i18n} from '../../locales';
 import {formatCount, joinDetails} from '../formatting';
 import {formatOrdinal} from '../manuscript/node_labels';
+
+const SUMMARY_VALUE_COUNT = 2;
 
 /** Returns "parent of" for a noun, and a phrase such as "lives in" unchanged. */
 export function formatRole(role) {
@@ -48,15 +51,22 @@ function formatValues(world, entity, fieldValues) {
   );
 }
 
-/** Returns the first values that `entity` has as of `anchorId`, on one line. */
-export function formatStateSummary(world, entity, anchorId, maxCount = 2) {
+/**
+ * Returns two values that `entity` has as of `anchorId`, on one line. The most
+ * recently changed are chosen first, so that "Status: Dead" is not left out.
+ */
+export function formatStateSummary(world, entity, anchorId) {
+  const states = world.timeline
+    .getState(entity, anchorId)
+    .filter(({field, value}) => world.formatValue(field, value));
+  const getPosition = ({change}) => change?.position ?? SERIES_START;
+  const newestStates = [...states]
+    .sort((left, right) => getPosition(right) - getPosition(left))
+    .slice(0, SUMMARY_VALUE_COUNT);
   return formatValues(
     world,
     entity,
-    world.timeline
-      .getState(entity, anchorId)
-      .filter(({field, value}) => world.formatValue(field, value))
-      .slice(0, maxCount),
+    states.filter(state => newestStates.includes(state)),
   );
 }
 
@@ -94,4 +104,17 @@ export function formatAppearanceCount(appearances) {
     scenes: formatCount('scenes', appearances.length),
     books: formatCount('books', bookIds.size),
   });
+}
+
+/** Returns "Changes later, in Book 2 · Act I." if a change of `entity` sets `field`, else undefined. */
+export function formatFirstChangeHint({timeline}, entity, field) {
+  const change = timeline
+    .listChanges(entity)
+    .find(({values}) => field.key in values);
+  return (
+    change &&
+    i18n.t('world.entity.changesLater', {
+      anchor: formatAnchor(timeline.getAnchor(change.anchorId)),
+    })
+  );
 }

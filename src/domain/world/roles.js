@@ -16,6 +16,9 @@ export const BUILT_IN_ROLE_INVERSES = [
   ['resident', 'home'],
 ].map(([role, inverse]) => ({role, inverse}));
 
+const LATIN_WORD = /^[a-z\u00c0-\u024f'’-]+$/i;
+const VERB_ENDING = /([^siu]s|[^e]ed)$/i;
+
 /** Returns the form in which "Parent of" and "parent" are one role. */
 export function getRoleKey(role) {
   return role.trim().toLowerCase().replace(/\s+/g, ' ').replace(/ of$/, '');
@@ -38,9 +41,9 @@ export function findRolePair(role, roleInverses) {
   );
 }
 
-/** Whether `role` is one noun, which reads "rival of", unlike "loves" or "lives in". */
+/** Whether `role` is one noun in Latin letters, which reads "rival of", unlike "loves", "betrayed" or "lives in". */
 export function isNounRole(role) {
-  return !/\s/.test(role) && !/[^siu]s$/i.test(role);
+  return LATIN_WORD.test(role) && !VERB_ENDING.test(role);
 }
 
 /** Returns `relationship` as its other side sees it. */

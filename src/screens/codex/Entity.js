@@ -25,8 +25,10 @@ import {
   RelationshipsSection,
 } from '../../components/codex/entity/relationships_section';
 import {useEntityImage} from '../../components/codex/entity/use_entity_image';
+import {EntitySheet} from '../../components/codex/entity_sheet';
 import {useEntityActions} from '../../components/codex/use_entity_actions';
 import {useMentionRefresh} from '../../components/codex/use_mention_refresh';
+import {ValueSheet} from '../../components/codex/value_sheet';
 
 // Past this scroll offset the heading is out of view, so the bar shows the name.
 const HEADING_HEIGHT = 64;
@@ -93,7 +95,11 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
         <FieldsCard
           entity={entity}
           anchorId={anchorId}
-          onEdit={change => (change ? editChange(change) : actions.edit())}
+          onEdit={({field, change}) =>
+            change
+              ? editChange(change)
+              : sheets.open(ValueSheet, {entity, field})
+          }
         />
         <ChangesSection
           entity={entity}
@@ -105,7 +111,12 @@ const EntityPage = observer(function EntityPage({entity, sceneId, navigation}) {
           <>
             <RelationshipsSection entity={entity} anchorId={anchorId} />
             <NotesSection entity={entity} />
-            <AppearancesSection entity={entity} onEditAliases={actions.edit} />
+            <AppearancesSection
+              entity={entity}
+              onEditAliases={() =>
+                sheets.open(EntitySheet, {entity, shouldFocusAliases: true})
+              }
+            />
             <ReferencesSection entity={entity} anchorId={anchorId} />
           </>
         )}

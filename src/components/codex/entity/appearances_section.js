@@ -73,9 +73,8 @@ function AppearanceSummary({appearances, onOpenBook}) {
           <Row
             key={group.book.id}
             title={formatNodeLabel(group.book)}
-            titleVariant="bodyMedium"
             titleLineCount={1}
-            value={formatCount('scenes', group.appearances.length)}
+            subtitle={formatCount('scenes', group.appearances.length)}
             hasChevron
             onPress={() => onOpenBook(group.book.id)}>
             <ChapterStrip {...group} />

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {SIZES, SPACING} from '../../../theme';
 import {AppText} from '../../app_text';
@@ -14,11 +14,14 @@ import {openEntity} from '../entity_row';
 
 // A longer earlier value goes below the present one.
 const MAX_INLINE_LENGTH = 24;
+// Fits "Atmosphere" on one line.
+const MIN_LABEL_WIDTH = 92;
 
 const FieldRow = observer(function FieldRow({state, anchorId, onEdit}) {
   const {t} = useTranslation();
   const {world} = useStore().project;
-  const {field, value, previousValue, change} = state;
+  const {fontScale} = useWindowDimensions();
+  const {field, value, previousValue} = state;
   const text = world.formatValue(field, value);
   const previousText = world.formatValue(field, previousValue);
   const note =
@@ -36,8 +39,11 @@ const FieldRow = observer(function FieldRow({state, anchorId, onEdit}) {
       feedback="fill"
       accessibilityLabel={joinDetails(`${field.label}: ${shownText}`, note)}
       style={styles.row}
-      onPress={() => (isLink ? openEntity(value, anchorId) : onEdit(change))}>
-      <AppText color="textSecondary" numberOfLines={3} style={styles.label}>
+      onPress={() => (isLink ? openEntity(value, anchorId) : onEdit(state))}>
+      <AppText
+        color="textSecondary"
+        numberOfLines={3}
+        style={[styles.label, {minWidth: MIN_LABEL_WIDTH * fontScale}]}>
         {field.label}
       </AppText>
       <View style={[styles.value, isNoteInline && styles.inline]}>
@@ -56,7 +62,8 @@ const FieldRow = observer(function FieldRow({state, anchorId, onEdit}) {
 
 /**
  * The fields of `entity` as of `anchorId`. A link opens its entity as of the
- * same point. Any other row calls `onEdit` with the change that set it, or null.
+ * same point. Any other row calls `onEdit({field, change})`, with the change
+ * that set the value, or null.
  */
 export const FieldsCard = observer(function FieldsCard({
   entity,
@@ -99,7 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.md,
   },
-  label: {width: '28%', minWidth: 90, maxWidth: 140},
+  label: {width: '28%', maxWidth: 140},
   value: {flex: 1, gap: SPACING.xxs},
   inline: {
     flexDirection: 'row',
