@@ -4,7 +4,8 @@ import {useCallback} from 'react';
 
 import {useStore} from '../store_context';
 
-// The first search reads every scene, so it waits for the screen's transition.
+// The first search indexes every name and reads every scene, so
+// it waits for the screen's transition.
 const FIRST_REFRESH_DELAY_MS = 400;
 
 /** Keeps `world.mentions` current while the screen is focused, and stops when it blurs. */
@@ -20,14 +21,17 @@ export function useMentionRefresh() {
         mentions.refresh(controller.signal);
       }
       const delay = mentions.isReady ? 0 : FIRST_REFRESH_DELAY_MS;
-      const timer = setTimeout(restart, delay);
-      const dispose = reaction(
-        () => [mentions.nameIndex, manuscript.scenes.map(({entry}) => entry)],
-        restart,
-      );
+      let dispose;
+      const timer = setTimeout(() => {
+        dispose = reaction(
+          () => [mentions.nameIndex, manuscript.scenes.map(({entry}) => entry)],
+          restart,
+          {fireImmediately: true},
+        );
+      }, delay);
       return () => {
         clearTimeout(timer);
-        dispose();
+        dispose?.();
         controller.abort();
       };
     }, [manuscript, world]),
