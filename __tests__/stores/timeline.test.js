@@ -185,6 +185,31 @@ describe('the calendar', () => {
     );
   });
 
+  test('suggests the date of an event while no scene has one', async () => {
+    const {plan, project} = await createDatedScenes({A: null});
+    plan.events.add(project.currentBook.id, {
+      title: 'Flood',
+      storyDate: parseDate('412/2/3'),
+    });
+    expect(formatDate(plan.suggestDate())).toBe('412/2/3');
+  });
+
+  test('suggests a date of the current book before one of an earlier book', async () => {
+    const {plan, project} = await createDatedScenes({A: '1/1/1'});
+    const chapter = addBookWithChapter(project, 'Sequel');
+    project.manuscript.addScene(chapter.id, 'Undated');
+    const scene = project.manuscript.addScene(chapter.id, 'Dated');
+    plan.setStoryDate(scene, parseDate('7/2/3'));
+    project.selectBook(chapter.book.id);
+    expect(formatDate(plan.suggestDate())).toBe('7/2/3');
+  });
+
+  test('suggests the last date of the previous book for an undated book', async () => {
+    const {plan, project} = await createDatedScenes({A: '1/1/1', B: '1/3/9'});
+    project.selectBook(addBookWithChapter(project, 'Sequel').book.id);
+    expect(formatDate(plan.suggestDate())).toBe('1/3/9');
+  });
+
   test('suggests the date of the nearest earlier scene', async () => {
     const {plan, scenes} = await createDatedScenes({
       A: '1/1/1',

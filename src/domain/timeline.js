@@ -72,3 +72,20 @@ export function groupItemsByDay(datedItems, date) {
   }
   return itemsByDay;
 }
+
+/**
+ * Returns the story date nearest to `scene`, or to the start of `book` without
+ * one, or undefined. The scenes of `book` come first, then its `events`, then
+ * the other `books`. Earlier scenes are preferred to later ones.
+ */
+export function findNearestDate({books, book, scene, events}) {
+  const endIndex = scene ? book.scenes.indexOf(scene) + 1 : 0;
+  const listScenes = someBooks => someBooks.flatMap(({scenes}) => scenes);
+  return [
+    ...book.scenes.slice(0, endIndex).reverse(),
+    ...book.scenes.slice(endIndex),
+    ...events,
+    ...listScenes(books.slice(0, book.order)).reverse(),
+    ...listScenes(books.slice(book.order + 1)),
+  ].find(({storyDate}) => storyDate)?.storyDate;
+}

@@ -6,7 +6,7 @@ import {
   isDateInCalendar,
   normalizeCalendar,
 } from '../../domain/calendar';
-import {buildTimeline} from '../../domain/timeline';
+import {buildTimeline, findNearestDate} from '../../domain/timeline';
 import {i18n} from '../../locales';
 import {formatDate} from './date_formats';
 import {EventStore} from './EventStore';
@@ -94,18 +94,20 @@ export class PlanStore {
   }
 
   /**
-   * Returns the day at which to start looking for a date: that of the nearest
-   * dated scene up to `scene`, else of the nearest after it, else the epoch.
+   * Returns the day at which to start looking for a date: the nearest to
+   * `scene`, or to the start of the current book, or else the epoch.
    */
-  suggestDate(scene = this.project.currentBook?.scenes[0]) {
-    const {scenes} = this.project.manuscript;
-    const endIndex = (scene?.seriesIndex ?? scenes.length) + 1;
-    const datedScene = [
-      ...scenes.slice(0, endIndex).reverse(),
-      ...scenes.slice(endIndex),
-    ].find(({storyDate}) => storyDate);
-    return datedScene
-      ? clampDate(this.calendar, datedScene.storyDate)
-      : getEpochDate(this.calendar);
+  suggestDate(scene) {
+    const {manuscript, currentBook} = this.project;
+    const book = scene?.book ?? currentBook;
+    const date =
+      book &&
+      findNearestDate({
+        books: manuscript.books,
+        book,
+        scene,
+        events: this.events.listForBook(book.id),
+      });
+    return date ? clampDate(this.calendar, date) : getEpochDate(this.calendar);
   }
 }
