@@ -38,6 +38,23 @@ export function setWeekLength(draft, weekLength, createName) {
   return {...draft, weekLength, weekDays};
 }
 
+function replaceItem(items, index, newItem) {
+  return items.map((item, otherIndex) =>
+    otherIndex === index ? newItem : item,
+  );
+}
+
+/** Merges `patch`, a typed `name` or `days`, into the month at `index`. */
+export function patchMonth(draft, index, patch) {
+  const month = {...draft.months[index], ...patch};
+  return {...draft, months: replaceItem(draft.months, index, month)};
+}
+
+/** Sets the name of the weekday at `index`. */
+export function renameWeekDay(draft, index, name) {
+  return {...draft, weekDays: replaceItem(draft.weekDays, index, name)};
+}
+
 /**
  * Returns `{calendar, errorCodes}`. `errorCodes` has the shape of a calendar,
  * with a code or null for each field. `calendar` is null if there is any code.

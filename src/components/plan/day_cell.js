@@ -1,6 +1,9 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 
+import {getWeekDayIndex} from '../../domain/calendar';
+import {i18n} from '../../locales';
+import {formatDate} from '../../stores/plan/date_formats';
 import {createThemedStyles, RADII, SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Dot} from '../cells/dot';
@@ -9,13 +12,26 @@ import {Touchable} from '../controls/touchable';
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 6;
 
+function formatDayLabel(calendar, date, itemCount) {
+  return [
+    calendar.weekDays[getWeekDayIndex(calendar, date)],
+    formatDate(calendar, date, 'full'),
+    itemCount && i18n.t('plan.calendar.itemCount', {count: itemCount}),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 /**
  * One day of a MonthGrid. `weekDayName` is shown above the number, and
- * `dotColors` beneath it. `onPress` receives `day`.
+ * `dotColors` beneath it. `onPress` receives `day`. The date comes as three
+ * numbers, so that a selection or a drag renders only the cells that change.
  */
 export const DayCell = memo(function DayCell({
+  calendar,
+  year,
+  month,
   day,
-  label,
   weekDayName,
   dotColors,
   isSelected,
@@ -26,7 +42,11 @@ export const DayCell = memo(function DayCell({
   const highlightColor = isDropTarget ? 'onAccent' : isSelected && 'accent';
   return (
     <Touchable
-      accessibilityLabel={label}
+      accessibilityLabel={formatDayLabel(
+        calendar,
+        {year, month, day},
+        dotColors?.length,
+      )}
       aria-pressed={isSelected}
       accessibilityState={{selected: isSelected}}
       feedback="fill"

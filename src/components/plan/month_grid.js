@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {getWeekDayIndex} from '../../domain/calendar';
@@ -46,10 +45,8 @@ export const MonthGrid = observer(function MonthGrid({
   rowsRef,
   onPressDay,
 }) {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const {plan} = useStore().project;
-  const {calendar} = plan;
+  const {calendar} = useStore().project.plan;
   const shortNames = abbreviateNames(calendar.weekDays);
   const rows = useFirstFrameSlice(layout.rows, FIRST_FRAME_ROW_COUNT);
   const minHeight = Math.max(minRowCount, layout.rows.length) * SIZES.row;
@@ -59,20 +56,18 @@ export const MonthGrid = observer(function MonthGrid({
     if (day === null) {
       return <View key={columnIndex} style={styles.column} />;
     }
-    const weekDayIndex = getWeekDayIndex(calendar, {...date, day});
-    const dotColors = dotsByDay?.get(day);
-    const label = [
-      calendar.weekDays[weekDayIndex],
-      plan.formatStoryDate({...date, day}),
-      dotColors && t('plan.calendar.itemCount', {count: dotColors.length}),
-    ];
+    const weekDayName = isWrapped
+      ? shortNames[getWeekDayIndex(calendar, {...date, day})]
+      : undefined;
     return (
       <DayCell
         key={columnIndex}
+        calendar={calendar}
+        year={date.year}
+        month={date.month}
         day={day}
-        label={label.filter(Boolean).join(', ')}
-        weekDayName={isWrapped ? shortNames[weekDayIndex] : undefined}
-        dotColors={dotColors}
+        weekDayName={weekDayName}
+        dotColors={dotsByDay?.get(day)}
         isSelected={day === selectedDay}
         isDropTarget={day === dropTargetDay}
         onPress={onPressDay}

@@ -90,7 +90,7 @@ function CalendarEditor({title}) {
           draft={draft}
           errorCodes={errorCodes}
           yearLength={calendar && sumDays(calendar.months)}
-          onChange={setDraft}
+          updateDraft={setDraft}
         />
       </ScreenScrollView>
     </Screen>

@@ -1,21 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {CALENDAR_RANGES} from '../../../domain/calendar';
 import {setMonthCount, setWeekLength} from '../../../domain/calendar_draft';
 import {SPACING} from '../../../theme';
-import {AppText} from '../../app_text';
 import {Card} from '../../cells/card';
 import {SectionLabel} from '../../cells/section_label';
 import {ChoiceField} from '../../forms/choice_field';
-import {FieldFrame} from '../../forms/field_frame';
-import {FormField} from '../../forms/form_field';
 import {IntegerField} from '../integer_field';
 import {useFirstFrameSlice} from '../use_first_frame_slice';
+import {MonthColumnLabels, MonthRow, WeekDayRow} from './calendar_form_rows';
 
-const NUMBER_WIDTH = 22;
-const DAYS_WIDTH = 72;
-const FIRST_FRAME_MONTH_COUNT = 10;
+const FIRST_FRAME_MONTH_COUNT = 8;
 
 function listCountOptions({min, max}) {
   return Array.from({length: max - min + 1}, (_, index) => ({
@@ -24,42 +20,13 @@ function listCountOptions({min, max}) {
   }));
 }
 
-function replaceItem(items, index, newItem) {
-  return items.map((item, otherIndex) =>
-    otherIndex === index ? newItem : item,
-  );
-}
-
-function NumberedRow({number, errorCodes, children}) {
-  const {t} = useTranslation();
-  const messages = errorCodes.filter(Boolean).map(code => t(`errors.${code}`));
-  return (
-    <FieldFrame error={messages.join(' ')}>
-      <View style={styles.row}>
-        <AppText variant="caption" color="textSecondary" style={styles.number}>
-          {number}
-        </AppText>
-        {children}
-      </View>
-    </FieldFrame>
-  );
-}
-
-function MonthFields({draft, errorCodes, onChange}) {
+function MonthFields({draft, errorCodes, updateDraft}) {
   const {t} = useTranslation();
   const createName = number => t('plan.date.monthName', {number});
   const monthCodes = useFirstFrameSlice(
     errorCodes.months,
     FIRST_FRAME_MONTH_COUNT,
   );
-  const patchMonth = (index, patch) =>
-    onChange({
-      ...draft,
-      months: replaceItem(draft.months, index, {
-        ...draft.months[index],
-        ...patch,
-      }),
-    });
   return (
     <Card isPadded style={styles.fields}>
       <ChoiceField
@@ -67,84 +34,59 @@ function MonthFields({draft, errorCodes, onChange}) {
         hint={t('plan.settings.monthCountHint')}
         options={listCountOptions(CALENDAR_RANGES.monthCount)}
         value={draft.monthCount}
-        onChange={count => onChange(setMonthCount(draft, count, createName))}
+        onChange={count =>
+          updateDraft(current => setMonthCount(current, count, createName))
+        }
       />
-      <View aria-hidden style={[styles.row, styles.columnLabels]}>
-        <AppText
-          variant="captionStrong"
-          color="textSecondary"
-          style={styles.name}>
-          {t('common.name')}
-        </AppText>
-        <AppText
-          variant="captionStrong"
-          color="textSecondary"
-          style={styles.days}>
-          {t('plan.settings.days')}
-        </AppText>
-      </View>
+      <MonthColumnLabels />
       {monthCodes.map((codes, index) => (
-        <NumberedRow
+        <MonthRow
           key={index}
-          number={index + 1}
-          errorCodes={[codes.name, codes.days]}>
-          <FormField
-            accessibilityLabel={t('plan.settings.monthName', {
-              number: index + 1,
-            })}
-            value={draft.months[index].name}
-            onChangeText={name => patchMonth(index, {name})}
-            selectTextOnFocus
-            style={styles.name}
-          />
-          <IntegerField
-            accessibilityLabel={t('plan.settings.monthLength', {
-              number: index + 1,
-            })}
-            value={draft.months[index].days}
-            onChangeText={days => patchMonth(index, {days})}
-            style={styles.days}
-          />
-        </NumberedRow>
+          index={index}
+          month={draft.months[index]}
+          nameErrorCode={codes.name}
+          daysErrorCode={codes.days}
+          updateDraft={updateDraft}
+        />
       ))}
     </Card>
   );
 }
 
-function WeekFields({draft, errorCodes, onChange}) {
+function WeekFields({draft, errorCodes, updateDraft}) {
   const {t} = useTranslation();
   const createName = number => t('plan.date.weekDayName', {number});
-  const renameWeekDay = (index, name) =>
-    onChange({...draft, weekDays: replaceItem(draft.weekDays, index, name)});
+  const weekDayCodes = useFirstFrameSlice(errorCodes.weekDays, 0);
   return (
     <Card isPadded style={styles.fields}>
       <ChoiceField
         label={t('plan.settings.weekLength')}
         options={listCountOptions(CALENDAR_RANGES.weekLength)}
         value={draft.weekLength}
-        onChange={count => onChange(setWeekLength(draft, count, createName))}
+        onChange={count =>
+          updateDraft(current => setWeekLength(current, count, createName))
+        }
       />
-      {errorCodes.weekDays.map((code, index) => (
-        <NumberedRow key={index} number={index + 1} errorCodes={[code]}>
-          <FormField
-            accessibilityLabel={t('plan.settings.weekDayName', {
-              number: index + 1,
-            })}
-            value={draft.weekDays[index]}
-            onChangeText={name => renameWeekDay(index, name)}
-            selectTextOnFocus
-            style={styles.name}
-          />
-        </NumberedRow>
+      {weekDayCodes.map((code, index) => (
+        <WeekDayRow
+          key={index}
+          index={index}
+          name={draft.weekDays[index]}
+          errorCode={code}
+          updateDraft={updateDraft}
+        />
       ))}
     </Card>
   );
 }
 
-/** The fields of a calendar `draft`, with the `errorCodes` of parseCalendarDraft. */
-export function CalendarForm({draft, errorCodes, yearLength, onChange}) {
+/**
+ * The fields of a calendar `draft`, with the `errorCodes` of parseCalendarDraft.
+ * `updateDraft(draft => newDraft)` applies an edit.
+ */
+export function CalendarForm({draft, errorCodes, yearLength, updateDraft}) {
   const {t} = useTranslation();
-  const fieldProps = {draft, errorCodes, onChange};
+  const fieldProps = {draft, errorCodes, updateDraft};
   return (
     <>
       <SectionLabel title={t('plan.settings.year')} />
@@ -155,7 +97,9 @@ export function CalendarForm({draft, errorCodes, yearLength, onChange}) {
           hint={t('plan.settings.epochYearHint')}
           error={errorCodes.epochYear && t(`errors.${errorCodes.epochYear}`)}
           value={draft.epochYear}
-          onChangeText={epochYear => onChange({...draft, epochYear})}
+          onChangeText={epochYear =>
+            updateDraft(current => ({...current, epochYear}))
+          }
         />
       </Card>
       <SectionLabel
@@ -171,9 +115,4 @@ export function CalendarForm({draft, errorCodes, yearLength, onChange}) {
 
 const styles = StyleSheet.create({
   fields: {gap: SPACING.sm},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  columnLabels: {marginTop: SPACING.sm, paddingLeft: NUMBER_WIDTH + SPACING.sm},
-  number: {minWidth: NUMBER_WIDTH},
-  name: {flex: 1},
-  days: {width: DAYS_WIDTH},
 });
