@@ -35,6 +35,20 @@ test('a new event takes its position by date', async ({page}) => {
   await expectTimeline(page, ['Flood: 3 Month 1, year 1', DOCK_ROW]);
 });
 
+test('a notice says where a new event went', async ({page}) => {
+  await createEvent(page, 'Flood', '3 Month 1, year 1');
+  await expect(
+    page.getByText('Added “Flood” on 3 Month 1, year 1'),
+  ).toBeVisible();
+});
+
+test('an undated scene of a dated chapter is listed under that chapter', async ({
+  page,
+}) => {
+  const heading = page.getByText('1. Harbour').filter({visible: true});
+  await expect(heading).toHaveCount(2);
+});
+
 test('an event is edited', async ({page}) => {
   await createEvent(page, 'Flood', '3 Month 1, year 1');
   await page.getByRole('button', {name: /^Flood/}).click();

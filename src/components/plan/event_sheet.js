@@ -12,7 +12,10 @@ import {useStore} from '../store_context';
 import {useRunAction} from '../use_run_action';
 import {StoryDateField} from './story_date_field';
 
-/** Edits `event`: `{id, bookId, title, storyDate, note}`. Without `id`, adds it. */
+/**
+ * Edits `event`: `{id, bookId, title, storyDate, note}`. Without `id`, adds it
+ * and closes with the new event.
+ */
 export function EventSheet({event, close}) {
   const {t} = useTranslation();
   const {plan, manuscript} = useStore().project;
@@ -36,11 +39,11 @@ export function EventSheet({event, close}) {
       return;
     }
     if (isNew) {
-      plan.events.add(event.bookId, {title, storyDate, note});
+      close(plan.events.add(event.bookId, {title, storyDate, note}));
     } else {
       plan.events.update(event.id, {title, storyDate, note});
+      close();
     }
-    close();
   }
 
   async function deleteEvent() {

@@ -1,3 +1,4 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
@@ -8,7 +9,9 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {clampDate, isSameMonth} from '../../domain/calendar';
 import {SIZES, SPACING} from '../../theme';
 import {Button} from '../controls/button';
+import {IconButton} from '../controls/icon_button';
 import {Banner} from '../feedback/banner';
+import {useIsShortWindow} from '../layout/use_is_short_window';
 import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {MonthBar} from './month_bar';
@@ -34,19 +37,24 @@ export const StoryDateSheet = observer(function StoryDateSheet({
   );
   // A sheet grows upwards, so a change of height would move the month's buttons.
   const minRowCount = Math.max(...layouts.map(({rows}) => rows.length));
+  // In a short window, a footer would take the room of a week.
+  const isShortWindow = useIsShortWindow();
+  const clearProps = {
+    label: t('plan.actions.clearDate'),
+    onPress: () => close(null),
+  };
 
   return (
     <Sheet
       title={title}
       subtitle={value ? plan.formatStoryDate(value) : t('plan.picker.hint')}
+      headerAction={
+        value &&
+        isShortWindow && <IconButton icon={CalendarX} {...clearProps} />
+      }
       footer={
-        value && (
-          <Button
-            variant="secondary"
-            label={t('plan.actions.clearDate')}
-            onPress={() => close(null)}
-          />
-        )
+        value &&
+        !isShortWindow && <Button variant="secondary" {...clearProps} />
       }>
       {plan.isOutsideCalendar(value) && (
         <Banner icon={TriangleAlert} message={t('plan.picker.outside')} />

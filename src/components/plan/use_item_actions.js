@@ -17,9 +17,22 @@ function buildItemActions({store, sheets, runAction, pickStoryDate}) {
   const {project, notices} = store;
   const {plan} = project;
 
-  function createEvent(storyDate = null) {
+  // The new row may be far off screen, so a notice says where it is.
+  async function createEvent(storyDate = null) {
     const bookId = project.currentBook.id;
-    sheets.open(EventSheet, {event: {bookId, title: '', storyDate, note: ''}});
+    const event = await sheets.open(EventSheet, {
+      event: {bookId, title: '', storyDate, note: ''},
+    });
+    if (event) {
+      notices.show({
+        message: event.storyDate
+          ? i18n.t('plan.event.addedOnDate', {
+              name: event.title,
+              date: plan.formatStoryDate(event.storyDate),
+            })
+          : i18n.t('plan.event.addedUndated', {name: event.title}),
+      });
+    }
   }
 
   function openItem({kind, id, source}) {

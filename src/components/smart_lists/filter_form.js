@@ -7,12 +7,12 @@ import {Card} from '../cells/card';
 import {Row} from '../cells/row';
 import {SectionLabel} from '../cells/section_label';
 import {Chip, ChipGroup} from '../controls/chip';
-import {joinDetails} from '../formatting';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {
   formatFilterValues,
   formatWordRange,
+  getValueLabel,
   listFilterOptions,
 } from './filter_options';
 import {WordRangeSheet} from './word_range_sheet';
@@ -20,8 +20,6 @@ import {WordRangeSheet} from './word_range_sheet';
 const MAX_CHIP_COUNT = 8;
 
 function FilterChips({title, options, values, onChange}) {
-  const isAmbiguous = option =>
-    options.some(other => other !== option && other.label === option.label);
   const toggleValue = value =>
     onChange(
       values.includes(value)
@@ -35,10 +33,7 @@ function FilterChips({title, options, values, onChange}) {
         {options.map(option => (
           <Chip
             key={option.value}
-            label={joinDetails(
-              option.label,
-              isAmbiguous(option) && option.section,
-            )}
+            label={option.label}
             isSelected={values.includes(option.value)}
             onPress={() => toggleValue(option.value)}
           />
@@ -94,7 +89,10 @@ export const FilterForm = observer(function FilterForm({filters, onChange}) {
   const renderChips = key => (
     <FilterChips
       title={getTitle(key)}
-      options={listFilterOptions(project, key, filters[key])}
+      options={listFilterOptions(project, key, filters[key]).map(({value}) => ({
+        value,
+        label: getValueLabel(project, key, value),
+      }))}
       values={filters[key]}
       onChange={values => onChange({[key]: values})}
     />

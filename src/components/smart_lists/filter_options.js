@@ -52,15 +52,39 @@ const OPTION_LISTERS = {
       })),
 };
 
+/** `items` are `{id, name, bookId}`. A name that another book uses gets its book. */
+function findDistinctName({manuscript}, items, id) {
+  const item = items.find(other => other.id === id);
+  const isAmbiguous =
+    item &&
+    items.some(
+      ({name, bookId}) => name === item.name && bookId !== item.bookId,
+    );
+  return isAmbiguous
+    ? i18n.t('smartLists.nameInBook', {
+        name: item.name,
+        book: manuscript.getBook(item.bookId).title,
+      })
+    : item?.name;
+}
+
+function listActNames({manuscript}) {
+  return manuscript.books
+    .flatMap(book => book.acts)
+    .map(({id, title, book}) => ({id, name: title, bookId: book.id}));
+}
+
 const LABEL_RESOLVERS = {
   status: (_, status) => i18n.t(`chapterStatuses.${status}`, status),
-  plotlineIds: ({plan}, id) => plan.plotlines.get(id)?.name,
+  plotlineIds: (project, id) =>
+    findDistinctName(project, project.plan.plotlines.values, id),
   povIds: ({entities}, id) => entities.get(id)?.name,
   tags: (_, tag) => tag,
-  actIds: ({manuscript}, id) => manuscript.getAct(id)?.title,
+  actIds: (project, id) => findDistinctName(project, listActNames(project), id),
 };
 
-function getValueLabel(project, key, value) {
+/** Returns the name of one `value` of the filter `key`, or "Deleted". */
+export function getValueLabel(project, key, value) {
   return LABEL_RESOLVERS[key](project, value) ?? i18n.t('smartLists.deleted');
 }
 
@@ -94,12 +118,13 @@ export function formatWordRange({minWords: min, maxWords: max}) {
 
 /** Returns one line that names every filter that is set. */
 export function summarizeFilters(project, filters) {
+  const formatValues = key => formatFilterValues(project, key, filters[key]);
+  const tags = formatValues('tags');
   const range = formatWordRange(filters);
   return (
     joinDetails(
-      ...Object.keys(LABEL_RESOLVERS).map(key =>
-        formatFilterValues(project, key, filters[key]),
-      ),
+      ...['status', 'plotlineIds', 'povIds', 'actIds'].map(formatValues),
+      tags && i18n.t('smartLists.tagSummary', {tags}),
       range && i18n.t('smartLists.words.summary', {range}),
       filters.hasComments !== null &&
         i18n.t(`smartLists.comments.${filters.hasComments}`),

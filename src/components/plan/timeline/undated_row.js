@@ -42,7 +42,8 @@ export const UndatedRow = observer(function UndatedRow({
       ) : (
         <Row
           title={formatNodeLabel(source)}
-          titleVariant="captionStrong"
+          titleVariant={item.kind === 'act' ? 'sectionLabel' : 'captionStrong'}
+          color={item.kind === 'act' ? 'textSecondary' : 'text'}
           titleLineCount={1}
           value={getShownBookTitle(project, item)}
           style={styles.container}
