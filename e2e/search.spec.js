@@ -32,6 +32,16 @@ test('an excerpt opens its scene at the match', async ({page, app}) => {
   await expect(page.getByRole('textbox').getByText('lantern')).toBeInViewport();
 });
 
+test("a scene's title opens it at its first match", async ({page, app}) => {
+  await searchSaga(
+    {page, app},
+    `${'Dusk.\n\n'.repeat(80)}A lantern.`,
+    'lantern',
+  );
+  await page.getByRole('button', {name: /^Dock/}).click();
+  await expect(page.getByRole('textbox').getByText('lantern')).toBeInViewport();
+});
+
 test('results include an edit made after opening an excerpt', async ({
   page,
   app,

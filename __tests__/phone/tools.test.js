@@ -100,6 +100,11 @@ test.each([
   ['button', /^Punctuation/, 'Deutsch'],
   ['button', /^Text size/, /^She turned/],
   ['button', 'Licences', 'Literata'],
+  [
+    'button',
+    'Where your files are',
+    Platform.OS === 'ios' ? /^On iPhone/ : /^On Android/,
+  ],
 ])('Settings opens the %s %s', async (role, name, expectedText) => {
   await renderPhoneApp();
   await pressControl('tab', 'Settings');

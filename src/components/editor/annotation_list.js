@@ -1,6 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
 import Locate from 'lucide-react-native/icons/locate';
-import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,11 +9,8 @@ import {IconButton} from '../controls/icon_button';
 import {Touchable} from '../controls/touchable';
 import {EmptyState} from '../feedback/empty_state';
 import {Sheet} from '../sheets/sheet';
-import {SheetScrollView} from '../sheets/sheet_scroll_view';
+import {SheetRows} from '../sheets/sheet_rows';
 import {Quotation} from './quotation';
-
-const MAX_SHORT_LIST_LENGTH = 8;
-const LONG_LIST_HEIGHT = 560;
 
 /**
  * A comment or footnote in a list: `quote`, `text` and an optional `badge`.
@@ -77,42 +72,30 @@ export function AnnotationList({
   renderRow,
 }) {
   const {t} = useTranslation();
-  const isLong = items.length > MAX_SHORT_LIST_LENGTH;
-  const renderItem = ({item}) => (
+  const isEmpty = items.length === 0;
+  const renderDividedRow = item => (
     <>
       <Divider />
       {renderRow(item)}
     </>
   );
   return (
-    <Sheet title={title} subtitle={subtitle} isFlush isScrollable={!isLong}>
-      {items.length === 0 && (
+    <Sheet title={title} subtitle={subtitle} isFlush isScrollable={isEmpty}>
+      {isEmpty ? (
         <EmptyState
           isInline
           icon={icon}
           title={t(`editor.${kind}.emptyTitle`)}
           message={t(`editor.${kind}.emptyMessage`)}
         />
-      )}
-      {isLong ? (
-        <View style={styles.longList}>
-          <FlashList
-            data={items}
-            renderItem={renderItem}
-            renderScrollComponent={SheetScrollView}
-          />
-        </View>
       ) : (
-        items.map((item, index) => (
-          <Fragment key={index}>{renderItem({item})}</Fragment>
-        ))
+        <SheetRows rows={items} renderRow={renderDividedRow} />
       )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  longList: {height: LONG_LIST_HEIGHT, flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center'},
   body: {
     flex: 1,

@@ -1,6 +1,7 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useCallback, useEffect, useRef} from 'react';
+import {Platform} from 'react-native';
 
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
@@ -68,7 +69,10 @@ export function useCaretReturn(session, pane, inputRef) {
     () =>
       services.softKeyboard.subscribe(isVisible => {
         isKeyboardDismissedRef.current =
-          !isVisible && !isCovered() && Boolean(inputRef.current?.isFocused());
+          Platform.OS === 'android' &&
+          !isVisible &&
+          !isCovered() &&
+          Boolean(inputRef.current?.isFocused());
       }),
     [inputRef, isCovered, services],
   );

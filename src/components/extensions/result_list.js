@@ -4,7 +4,7 @@ import {Row} from '../cells/row';
 import {getTypeIcon} from '../codex/type_icons';
 import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
-import {ResultRows} from './result_rows';
+import {SheetRows} from '../sheets/sheet_rows';
 
 function findTarget(project, {sceneId, entityId}) {
   if (project.manuscript.getScene(sceneId)) {
@@ -43,5 +43,5 @@ export function ResultList({rows, onOpen}) {
     );
   }
 
-  return <ResultRows rows={rows} renderRow={renderRow} />;
+  return <SheetRows rows={rows} renderRow={renderRow} />;
 }

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {createThemedStyles, SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {formatNumber} from '../formatting';
-import {ResultRows} from './result_rows';
+import {SheetRows} from '../sheets/sheet_rows';
 
 const formatCell = cell =>
   typeof cell === 'number' ? formatNumber(cell) : cell;
@@ -51,7 +51,7 @@ export function ResultTable({columns, rows}) {
         color="textSecondary"
         numberOfLines={2}
       />
-      <ResultRows rows={rows} renderRow={renderRow} />
+      <SheetRows rows={rows} renderRow={renderRow} />
     </>
   );
 }

@@ -16,14 +16,19 @@ import {useStore} from '../store_context';
 import {MatchExcerpt} from '../text/match_excerpt';
 import {createSearchRows} from './search_rows';
 
-const SceneRow = observer(function SceneRow({sceneId, matchCount}) {
+function openMatch(sceneId, match) {
+  navigateTo('Editor', {sceneId, selection: match});
+}
+
+const SceneRow = observer(function SceneRow({sceneId, matches}) {
   const scene = useStore().project.manuscript.getScene(sceneId);
   return scene ? (
     <Row
       title={scene.title}
       titleVariant="bodyStrong"
       subtitle={formatSceneLocation(scene)}
-      value={formatNumber(matchCount)}
+      value={formatNumber(matches.length)}
+      onPress={() => openMatch(sceneId, matches[0])}
     />
   ) : null;
 });
@@ -33,7 +38,7 @@ function MatchRow({sceneId, text, match}) {
     <Touchable
       feedback="fill"
       style={styles.excerpt}
-      onPress={() => navigateTo('Editor', {sceneId, selection: match})}>
+      onPress={() => openMatch(sceneId, match)}>
       <MatchExcerpt text={text} match={match} />
     </Touchable>
   );
@@ -60,7 +65,7 @@ export function SearchResults({results}) {
         isLast={isLast}
         style={isLast && styles.lastSegment}>
         {type === 'scene' && (
-          <SceneRow sceneId={sceneId} matchCount={row.matchCount} />
+          <SceneRow sceneId={sceneId} matches={row.matches} />
         )}
         {type === 'match' && (
           <MatchRow sceneId={sceneId} text={row.text} match={row.match} />

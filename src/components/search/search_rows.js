@@ -12,7 +12,7 @@ export function createSearchRows(results, expandedIds) {
       ? matches.slice(0, COLLAPSED_MATCH_COUNT)
       : matches;
     const rows = [
-      {type: 'scene', key: id, sceneId: id, matchCount: matches.length},
+      {type: 'scene', key: id, sceneId: id, matches},
       ...shownMatches.map(match => ({
         type: 'match',
         key: `${id}:${match.start}`,

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, Platform} from 'react-native';
 
 import {useTheme} from '../../theme';
 import {Card} from '../cells/card';
@@ -18,8 +18,7 @@ import {MessageSheet} from './message_sheet';
 
 const FILES_PARAGRAPH_KEYS = [
   'privacy',
-  'ios',
-  'android',
+  Platform.OS === 'ios' ? 'ios' : 'android',
   'editing',
   'uninstall',
 ];

@@ -4,6 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {observer} from 'mobx-react';
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {
   CardSegment,
@@ -27,6 +28,7 @@ import {
   useSnapshotActions,
 } from '../../components/history/use_snapshot_actions';
 import {useAsyncValue} from '../../components/use_async_value';
+import {SPACING} from '../../theme';
 
 /** Returns a heading row for each day, followed by its snapshots. */
 function createRows(snapshots) {
@@ -107,14 +109,16 @@ const SnapshotList = observer(function SnapshotList({sceneId}) {
   }
 
   const emptyState = (
-    <EmptyState
-      isInline
-      icon={Bookmark}
-      title={t('history.empty.title')}
-      message={t(
-        scene ? 'history.empty.message' : 'history.empty.missingMessage',
-      )}
-    />
+    <View style={styles.empty}>
+      <EmptyState
+        isInline
+        icon={Bookmark}
+        title={t('history.empty.title')}
+        message={t(
+          scene ? 'history.empty.message' : 'history.empty.missingMessage',
+        )}
+      />
+    </View>
   );
   return (
     <Screen header={<Header title={t('history.title')} subtitle={title} />}>
@@ -147,3 +151,5 @@ export function HistoryScreen({route}) {
     </ProjectGate>
   );
 }
+
+const styles = StyleSheet.create({empty: {paddingTop: SPACING.xl}});

@@ -1,13 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 
-import {SheetScrollView} from '../sheets/sheet_scroll_view';
+import {SheetScrollView} from './sheet_scroll_view';
 
 const MAX_SHORT_LIST_LENGTH = 12;
 const LONG_LIST_HEIGHT = 520;
 
-/** Scrolls `rows` in a sheet. A few take their own height; many are virtualized. */
-export function ResultRows({rows, renderRow}) {
+/**
+ * Scrolls `rows` in a Sheet with `isScrollable={false}`. A few take their own
+ * height; many are virtualized.
+ */
+export function SheetRows({rows, renderRow}) {
   if (rows.length > MAX_SHORT_LIST_LENGTH) {
     return (
       <View style={styles.longList}>
