@@ -1,5 +1,4 @@
 import {BLOCK_SEPARATOR} from './display_text';
-import {hasInlineMarkup} from './markdown/inline_parser';
 import {parseBody} from './markdown/parse_body';
 import {countWords} from './word_count';
 
@@ -9,7 +8,9 @@ const SYNTAX = ['\\', '<', '[', '#', '>', '--', '- -', '-  ', '-\t'];
 const DETACHED_DELIMITERS = /(?:^|\s)[*_]+(?:\s|$)/;
 
 function hasDetachedDelimiters(line) {
-  return hasInlineMarkup(line) && DETACHED_DELIMITERS.test(line);
+  return (
+    (line.includes('*') || line.includes('_')) && DETACHED_DELIMITERS.test(line)
+  );
 }
 
 /** Returns the concatenated text of `runs`. */

@@ -10,8 +10,11 @@ export function splitWords(text) {
 }
 
 function countSingleSpacedWords(line) {
+  if (line === '') {
+    return 0;
+  }
   const edgeSpaceCount = line.startsWith(' ') + line.endsWith(' ');
-  return line === '' ? 0 : line.split(' ').length - edgeSpaceCount;
+  return (line.match(/ /g)?.length ?? 0) + 1 - edgeSpaceCount;
 }
 
 /** Returns the number of tokens that `splitWords` finds in `text`. */
@@ -19,7 +22,7 @@ export function countWords(text) {
   if (text.includes('  ') || RARE_SPACE.test(text)) {
     return splitWords(text).length;
   }
-  // Without a JIT, splitting takes half the time of matching.
+  // Without a JIT, counting spaces takes half the time of matching words.
   return text
     .split('\n')
     .reduce((total, line) => total + countSingleSpacedWords(line), 0);

@@ -1,4 +1,5 @@
 import {dump, FAILSAFE_SCHEMA, loadAll} from 'js-yaml';
+import {parsePlainYaml} from './plain_yaml';
 
 const BOM = '\uFEFF';
 const LINE_ENDING = /\r\n|\n|\r/;
@@ -9,7 +10,8 @@ const STARTS_WITH_KEY = /^(?:\s*#.*[\r\n])*\s*[\w-]+[ \t]*:/;
 
 // The failsafe schema reads every scalar as a string, so `id: 012` keeps its zero.
 function parseMapping(yaml) {
-  const [value] = loadAll(yaml, {schema: FAILSAFE_SCHEMA});
+  const value =
+    parsePlainYaml(yaml) ?? loadAll(yaml, {schema: FAILSAFE_SCHEMA})[0];
   const mapping = value || {};
   const isMapping = typeof mapping === 'object' && !Array.isArray(mapping);
   return isMapping ? mapping : null;

@@ -125,7 +125,7 @@ function normalizeLine(line, index, lines) {
 }
 
 /** Returns true if `text` has a character that can start inline syntax. */
-export function hasInlineMarkup(text) {
+function hasInlineMarkup(text) {
   return MARKUP_CHARACTERS.some(character => text.includes(character));
 }
 
