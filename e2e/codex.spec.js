@@ -61,6 +61,13 @@ test('"As of" shows a character in a chapter of another book', async ({
   await expect(getFieldRow(page, 'Age: 20 · was 12')).toBeVisible();
 });
 
+test('"As of" finds a chapter by its number', async ({page}) => {
+  await openEntity(page, 'Ilse Marrow');
+  await getButton(page, 'As of the start').click();
+  await getSheet(page).getByRole('searchbox').fill('book 1 chapter 4');
+  await expect(getSheet(page).getByRole('radio')).toHaveText([/Slack Water/]);
+});
+
 test('a link opens its entry as of the same point', async ({page}) => {
   await openEntity(page, 'Ilse Marrow');
   await page.getByRole('button', {name: /^Book 2 · Act I/}).click();

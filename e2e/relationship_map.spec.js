@@ -1,5 +1,10 @@
 import {expect, test} from './support/base';
-import {getButton, getSheet, pressSheetButton} from './support/manuscript';
+import {
+  getButton,
+  getSheet,
+  pressSheetButton,
+  runMenuAction,
+} from './support/manuscript';
 import {
   chooseOption,
   draftRelationship,
@@ -172,4 +177,15 @@ test('a new relationship shows despite the filters', async ({page}) => {
   await draftRelationship(page, 'owner', 'Customs House');
   await saveSheet(page);
   await expect(getButton(page, 'Customs House')).toBeVisible();
+});
+
+test('deleting the entity at the centre shows everyone again', async ({
+  page,
+}) => {
+  await getButton(page, 'Pia Reddle').click();
+  await getButton(page, 'Show only its neighbours').click();
+  await getButton(page, 'Open Pia Reddle').click();
+  await runMenuAction(page, 'Pia Reddle', 'Delete');
+  await pressSheetButton(page, 'Delete');
+  await expect(getButton(page, 'Orsolya Venn')).toBeVisible();
 });

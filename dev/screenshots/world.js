@@ -165,6 +165,14 @@ export const states = [
     },
   },
   {
+    name: 'anchor_sheet_no_book',
+    async reach({page}) {
+      await openEmptyCodex(page);
+      await createEntity(page, 'Character', 'Ada');
+      await openSheet(page, 'As of');
+    },
+  },
+  {
     name: 'map_empty',
     async reach({page}) {
       await openEmptyCodex(page);

@@ -1,4 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,13 +9,16 @@ import {foldAccents} from '../../stores/world/EntitySearch';
 import {SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Chip} from '../controls/chip';
+import {EmptyState} from '../feedback/empty_state';
 import {SearchField} from '../forms/search_field';
 import {formatNodeLabel} from '../manuscript/node_labels';
+import {useCreateFlows} from '../manuscript/use_create_flows';
 import {Sheet} from '../sheets/sheet';
 import {SheetScrollView} from '../sheets/sheet_scroll_view';
 import {useStore} from '../store_context';
 import {AnchorRow} from './anchor_row';
 import {ChipBar} from './chip_bar';
+import {getAnchorOrdinals} from './world_labels';
 
 const LIST_HEIGHT = 520;
 const DRAW_DISTANCE = 100;
@@ -26,10 +31,32 @@ function listBookRows(anchors, bookId, expandedIds) {
   );
 }
 
+// An act or a chapter is also found by its ordinals, as in "book 1 chapter 4".
 function searchAnchors(anchors, query) {
   const foldedQuery = foldAccents(query.trim());
-  return anchors.filter(anchor =>
-    foldAccents(formatNodeLabel(anchor)).includes(foldedQuery),
+  return anchors.filter(anchor => {
+    const ordinals = anchor.kind === 'scene' ? [] : getAnchorOrdinals(anchor);
+    const text = [...ordinals, formatNodeLabel(anchor)].join(' ');
+    return foldAccents(text).includes(foldedQuery);
+  });
+}
+
+function NoBookSheet({title}) {
+  const {t} = useTranslation();
+  const {createBook} = useCreateFlows();
+  return (
+    <Sheet title={title}>
+      <EmptyState
+        isInline
+        icon={BookPlus}
+        title={t('gate.noBook.title')}
+        message={t('world.anchors.empty')}
+        action={{
+          label: t('gate.noBook.action'),
+          onPress: () => createBook({shouldOpen: false}),
+        }}
+      />
+    </Sheet>
   );
 }
 
@@ -37,13 +64,18 @@ function searchAnchors(anchors, query) {
  * Picks an act, chapter or scene of any book, and marks those where `entity`
  * changes. Closes with its id. `renderFooter(close)` renders further choices.
  */
-export function AnchorSheet({title, entity, selectedId, renderFooter, close}) {
+export const AnchorSheet = observer(function AnchorSheet({
+  title,
+  entity,
+  selectedId,
+  renderFooter,
+  close,
+}) {
   const {t} = useTranslation();
   const {world, manuscript, currentBook} = useStore().project;
   const selectedAnchor = world.timeline.getAnchor(selectedId);
-  const [bookId, setBookId] = useState(
-    (selectedAnchor?.book ?? currentBook)?.id,
-  );
+  const [chosenBookId, setBookId] = useState(selectedAnchor?.book.id);
+  const bookId = chosenBookId ?? currentBook?.id;
   const [expandedIds, setExpandedIds] = useState([selectedAnchor?.chapter?.id]);
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
@@ -74,6 +106,9 @@ export function AnchorSheet({title, entity, selectedId, renderFooter, close}) {
     );
   }
 
+  if (anchors.length === 0) {
+    return <NoBookSheet title={title} />;
+  }
   return (
     <Sheet
       title={title}
@@ -111,14 +146,14 @@ export function AnchorSheet({title, entity, selectedId, renderFooter, close}) {
           initialScrollIndex={getInitialIndex(rows, selectedId)}
           ListEmptyComponent={
             <AppText color="textSecondary" style={styles.empty}>
-              {t(isSearching ? 'common.noMatches' : 'world.anchors.empty')}
+              {t('common.noMatches')}
             </AppText>
           }
         />
       </View>
     </Sheet>
   );
-}
+});
 
 // Leaves a few rows above the selected one, so that its chapter is in view.
 function getInitialIndex(rows, selectedId) {

@@ -69,6 +69,7 @@ export function ValueInput({
           value={draft}
           onChangeText={onChange}
           autoFocus={isOnlyInput}
+          selectTextOnFocus={field.kind === 'number'}
           multiline={field.kind === 'text' && isLong}
           keyboardType={field.kind === 'number' ? NUMBER_KEYBOARD : 'default'}
         />

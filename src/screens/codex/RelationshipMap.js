@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import {observer} from 'mobx-react';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -43,13 +43,19 @@ const MapContent = observer(function MapContent({entityId = null}) {
   const canvasRef = useRef(null);
   const [size, setSize] = useState(null);
   const [selectedId, setSelectedId] = useState(entityId);
-  const [filters, setFilters] = useState(() => ({
+  const [chosenFilters, setFilters] = useState(() => ({
     ...NO_FILTERS,
     isConnectedOnly:
       world.entities.length > MAX_UNFILTERED_COUNT &&
       world.relationships.pairs.length > 0,
     centerId: entityId,
   }));
+  // The entity at the centre may be deleted from its page, above this screen.
+  const centerId = world.getEntity(chosenFilters.centerId)?.id ?? null;
+  const filters = useMemo(
+    () => ({...chosenFilters, centerId}),
+    [chosenFilters, centerId],
+  );
   const graph = useMapGraph(filters, selectedId);
   const isShown = id => Boolean(graph?.nodes.some(node => node.id === id));
   const hasEntities = world.entities.length > 0;
@@ -82,7 +88,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
     const {fromId, toId} = relationship;
     setSelectedId(fromId);
     if (!isShown(fromId) || !isShown(toId)) {
-      updateFilters({typeIds: [], centerId: filters.centerId && fromId});
+      updateFilters({typeIds: [], centerId: centerId && fromId});
     }
   }
 
@@ -165,7 +171,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
       )}
     </Header>
   );
-  const isCenter = filters.centerId === selectedId;
+  const isCenter = centerId === selectedId;
   return (
     <Screen header={header} isTabBarHidden={isShortWindow}>
       {hasEntities && <MapFilters filters={filters} onChange={updateFilters} />}
