@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {installSampleSeries} from '../../dev/sample';
 import {
   deviceFs,
@@ -7,6 +8,7 @@ import {
   findByRole,
   findByText,
   pressControl,
+  recreateActivity,
   renderPhoneApp,
 } from './support/phone_app';
 
@@ -51,6 +53,13 @@ test('Recently deleted opens from Project Home', async () => {
   await createProject();
   await pressControl('button', /^Recently deleted/);
   expect(await findByText('Nothing deleted')).toBeOnTheScreen();
+});
+
+test('a recreated activity starts no second store on the same files', async () => {
+  await renderPhoneApp();
+  AppState.addEventListener.mockClear();
+  await recreateActivity();
+  expect(AppState.addEventListener).not.toHaveBeenCalled();
 });
 
 test('every tab opens over the sample series', async () => {

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -15,6 +14,19 @@ import {i18n} from '../locales';
 import {createRootStore} from '../stores/RootStore';
 import {createThemedStyles, ThemeProvider, useTheme} from '../theme';
 import {Tabs} from './stacks/Tabs';
+
+const storesByServices = new WeakMap();
+
+// Android remounts the app in the same runtime when it recreates the activity.
+// A second store would lack the unsaved text, and write to the same files.
+function getRootStore(services) {
+  if (!storesByServices.has(services)) {
+    const store = createRootStore(services);
+    storesByServices.set(services, store);
+    store.start();
+  }
+  return storesByServices.get(services);
+}
 
 // One KeyboardAvoidingView serves every screen, sheet and notice. The inner
 // View bounds absolutely positioned layers, which ignore their parent's padding.
@@ -40,11 +52,7 @@ function Layers() {
 
 /** The whole app, over the `services` that an entry point hands in. */
 export const App = observer(function App({services}) {
-  const [store] = useState(() => createRootStore(services));
-  useEffect(() => {
-    store.start();
-  }, [store]);
-
+  const store = getRootStore(services);
   return (
     <StoreContext value={store}>
       <I18nextProvider i18n={i18n}>

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry, AppState, Platform} from 'react-native';
 import RNFS from 'react-native-fs';
+import {registerApp} from '../../../index';
 import {createProjectFs} from '../../../src/api/project_fs';
 import * as rootStoreModule from '../../../src/stores/RootStore';
 import {stopApp} from '../../support/app';
@@ -11,8 +12,6 @@ const WAIT_OPTIONS = {timeout: 15_000};
 
 const createRootStore = jest.spyOn(rootStoreModule, 'createRootStore');
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-require('../../../index');
-const [, getRootComponent] = registerComponent.mock.lastCall;
 
 /** The phone's files, as another app sees them. */
 export const deviceFs = createProjectFs(RNFS, Platform.OS);
@@ -48,6 +47,18 @@ afterEach(() => {
  */
 export async function renderPhoneApp(installFiles) {
   await installFiles?.(deviceFs);
+  registerApp();
+  await mountRootComponent();
+}
+
+/** Remounts the app in the same runtime, as Android does for a new activity. */
+export async function recreateActivity() {
+  screen.unmount();
+  await mountRootComponent();
+}
+
+async function mountRootComponent() {
+  const [, getRootComponent] = registerComponent.mock.lastCall;
   const RootComponent = getRootComponent();
   render(<RootComponent />);
   await findByRole('tab', 'Projects');
