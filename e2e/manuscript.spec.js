@@ -60,6 +60,12 @@ test.describe('the tree', () => {
     await expectRowOrder(page, 'Night Tower Lamp Dawn Gate');
   });
 
+  test('a new chapter expands its collapsed act', async ({page}) => {
+    await page.getByRole('button', {name: /^Act II/}).click();
+    await createChapter(page, 'Lighthouse');
+    await expect(getButton(page, 'More for Lighthouse')).toBeVisible();
+  });
+
   test('a scene can be renamed', async ({page}) => {
     await runMenuAction(page, 'Dock', 'Rename');
     await submitPrompt(page, 'Who? Me/You');

@@ -2,6 +2,7 @@ import {expect, test} from './support/base';
 import {
   getButton,
   getRow,
+  getSheet,
   openTab,
   pressSheetButton,
   runMenuAction,
@@ -27,6 +28,16 @@ test('a restored scene returns with its words', async ({page}) => {
   await getButton(page, 'Restore Dock').click();
   await openTab(page, 'Manuscript');
   await expect(getRow(page, 'Dock')).toHaveAccessibleName('Dock, 4 words');
+});
+
+test('a double tap on "Delete" does not press the tab beneath', async ({
+  page,
+}) => {
+  await runMenuAction(page, 'Dock', 'Delete');
+  await getButton(getSheet(page), 'Delete').dblclick();
+  await expect(
+    page.getByRole('tab', {name: 'Manuscript', selected: true}),
+  ).toBeVisible();
 });
 
 test('"Delete forever" asks, then erases', async ({page}) => {

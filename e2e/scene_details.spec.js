@@ -58,6 +58,13 @@ test('Done keeps a tag that is still being typed', async ({page, app}) => {
   await expectSceneFileToContain(app, 'heist');
 });
 
+test('the keyboard does not cover the last field', async ({page, app}) => {
+  await app.setKeyboardSimulated(true);
+  await getField(page, 'Tags').click();
+  await expect(page.getByRole('tab', {includeHidden: true})).toHaveCount(0);
+  await expect(getField(page, 'Tags')).toBeInViewport({ratio: 1});
+});
+
 test('a tag can be removed', async ({page}) => {
   await getField(page, 'Tags').fill('heist, sea');
   await page.keyboard.press('Enter');

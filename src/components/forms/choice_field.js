@@ -43,6 +43,7 @@ function WheelSheet({name, options, initialValue, close}) {
   return (
     <Sheet
       title={name}
+      blocksSwipe
       footer={<Button label={t('common.done')} onPress={() => close(value)} />}>
       <OptionPicker
         name={name}

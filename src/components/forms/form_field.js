@@ -7,14 +7,16 @@ import {ThemedTextInput} from './themed_text_input';
 
 /**
  * A labelled text input with its `error` or `hint` beneath. Without a visible
- * `label`, pass `accessibilityLabel`. Other props, such as `value`,
- * `onChangeText`, `multiline` and `ref`, go to TextInput.
+ * `label`, pass `accessibilityLabel`. `isInvalid` marks a field whose error is
+ * shown elsewhere. Other props, such as `value`, `onChangeText`,
+ * `multiline` and `ref`, go to TextInput.
  */
 export function FormField({
   label,
   accessibilityLabel = label,
   error,
   hint,
+  isInvalid = Boolean(error),
   style,
   onFocus,
   onBlur,
@@ -38,7 +40,7 @@ export function FormField({
           fieldStyles.box,
           inputProps.multiline && styles.multiline,
           isFocused && fieldStyles.focused,
-          Boolean(error) && fieldStyles.invalid,
+          isInvalid && fieldStyles.invalid,
         ]}
         {...inputProps}
       />

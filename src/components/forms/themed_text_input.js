@@ -1,4 +1,4 @@
-import {TextInput} from 'react-native';
+import {Platform, TextInput} from 'react-native';
 
 import {createThemedStyles, TYPOGRAPHY, useTheme} from '../../theme';
 
@@ -10,6 +10,8 @@ export function ThemedTextInput({style, ...props}) {
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS has no cursorColor. On Android this would be an opaque highlight.
+      selectionColor={Platform.select({ios: colors.accent})}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       disableFullscreenUI
       style={[styles.input, style]}

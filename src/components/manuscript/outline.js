@@ -31,23 +31,25 @@ function HandleHint() {
   );
 }
 
-// A new or restored act or chapter may be far below the viewport.
-function useScrollToNewNode(book, rows) {
+// A new or restored act or chapter may be far below the viewport, or inside a
+// collapsed act. Returns the ref for the list.
+function useRevealNewNode(book, rows, toggleNode) {
   const listRef = useRef(null);
   const knownIdsRef = useRef(null);
   useEffect(() => {
     const knownIds = knownIdsRef.current;
-    const ids = [...book.acts, ...book.chapters].map(node => node.id);
-    const newId = knownIds && ids.find(id => !knownIds.has(id));
-    const index = rows.findIndex(row => row.key === newId);
-    knownIdsRef.current = new Set(ids);
-    if (
-      index >= 0 &&
-      index >= listRef.current.computeVisibleIndices().endIndex
-    ) {
+    const nodes = [...book.acts, ...book.chapters];
+    const newNode = knownIds && nodes.find(node => !knownIds.has(node.id));
+    const index = rows.findIndex(row => row.key === newNode?.id);
+    if (newNode && index < 0) {
+      toggleNode(newNode.act.id);
+      return;
+    }
+    knownIdsRef.current = new Set(nodes.map(node => node.id));
+    if (newNode && index >= listRef.current.computeVisibleIndices().endIndex) {
       listRef.current.scrollToIndex({index, viewPosition: 0.5, animated: true});
     }
-  }, [book, rows]);
+  }, [book, rows, toggleNode]);
   return listRef;
 }
 
@@ -58,8 +60,6 @@ export const Outline = observer(function Outline({book, header}) {
   const [collapsedIds, setCollapsedIds] = useState(() => new Set());
   const rows = buildOutlineRows(book, collapsedIds);
 
-  const listRef = useScrollToNewNode(book, rows);
-
   const toggleNode = useCallback(id => {
     setCollapsedIds(previousIds => {
       const ids = new Set(previousIds);
@@ -69,6 +69,8 @@ export const Outline = observer(function Outline({book, header}) {
       return ids;
     });
   }, []);
+
+  const listRef = useRevealNewNode(book, rows, toggleNode);
 
   const renderRow = useCallback(
     ({item: {type, kind, node, parent, isCollapsed}, index}) => {

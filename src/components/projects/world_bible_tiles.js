@@ -60,13 +60,16 @@ const TypeTile = observer(function TypeTile({type, columnCount}) {
 export const WorldBibleTiles = observer(function WorldBibleTiles() {
   const {t} = useTranslation();
   const {world, manuscript} = useStore().project;
+  const bookCount = manuscript.books.length;
   return (
     <>
       <SectionLabel
         title={t('projectHome.worldBible')}
-        detail={t('projectHome.shared', {
-          count: Math.max(manuscript.books.length, 1),
-        })}
+        detail={
+          bookCount === 2
+            ? t('projectHome.sharedByTwo')
+            : t('projectHome.shared', {count: Math.max(bookCount, 1)})
+        }
       />
       <View style={styles.grid}>
         {world.entityTypes.map(type => (

@@ -1,5 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -34,7 +36,14 @@ function getInitialIndex(options, values) {
   return index > CONTEXT_ROW_COUNT ? index - CONTEXT_ROW_COUNT : undefined;
 }
 
-function OptionRow({option, previousOption, role, isSelected, onPress}) {
+function SelectionMark({isMultiple, isSelected}) {
+  if (isSelected) {
+    return <Icon icon={isMultiple ? CircleCheck : Check} color="accent" />;
+  }
+  return isMultiple && <Icon icon={Circle} color="textSecondary" />;
+}
+
+function OptionRow({option, previousOption, isMultiple, isSelected, onPress}) {
   const startsSection =
     Boolean(option.section) && option.section !== previousOption?.section;
   return (
@@ -43,7 +52,7 @@ function OptionRow({option, previousOption, role, isSelected, onPress}) {
         <SectionLabel title={option.section} style={styles.section} />
       )}
       <Row
-        role={role}
+        role={isMultiple ? 'checkbox' : 'radio'}
         aria-checked={isSelected}
         accessibilityLabel={
           option.detail ? `${option.label}, ${option.detail}` : option.label
@@ -54,7 +63,9 @@ function OptionRow({option, previousOption, role, isSelected, onPress}) {
         iconColor="textSecondary"
         leading={option.leading}
         color={isSelected ? 'accent' : 'text'}
-        trailing={isSelected && <Icon icon={Check} color="accent" />}
+        trailing={
+          <SelectionMark isMultiple={isMultiple} isSelected={isSelected} />
+        }
         onPress={onPress}
       />
     </View>
@@ -93,7 +104,7 @@ export function OptionSheet({
         key={isLong ? undefined : index}
         option={item}
         previousOption={visibleOptions[index - 1]}
-        role={isMultiple ? 'checkbox' : 'radio'}
+        isMultiple={isMultiple}
         isSelected={values.includes(item.value)}
         onPress={() => (isMultiple ? toggleValue : close)(item.value)}
       />

@@ -20,6 +20,7 @@ const MIN_BUTTON_WIDTH = 100;
  * - `children` scroll, with side margins and gaps. `isFlush` drops those, for
  *   Rows. `isScrollable={false}` is for content with a list of its own, which
  *   needs a `height` and `flexShrink: 1`.
+ * - `blocksSwipe` leaves vertical drags to a native control in `children`.
  * - `headerAction` is an IconButton. `footer` is a Button or a SheetButtons.
  * - While `isDirty`, dismissing asks first. `isDismissible={false}` forbids it.
  */
@@ -32,6 +33,7 @@ export function Sheet({
   isDismissible = true,
   isFlush = false,
   isScrollable = true,
+  blocksSwipe = false,
   children,
 }) {
   const {t} = useTranslation();
@@ -80,6 +82,7 @@ export function Sheet({
       <View style={[styles.main, isFooterAtSide && styles.mainWithSideFooter]}>
         {isScrollable ? (
           <SheetScrollView
+            blocksSwipe={blocksSwipe}
             style={bodyStyle}
             contentContainerStyle={contentStyle}>
             {children}

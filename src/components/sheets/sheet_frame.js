@@ -44,10 +44,13 @@ export function SheetFrame({entry, isTopmost}) {
 
   const dismiss = useCallback(async () => {
     const {isDirty, isDismissible} = guardRef.current;
-    if (isDismissible && (!isDirty || (await sheets.confirmDiscard()))) {
+    if (sheets.topEntry !== entry || !isDismissible) {
+      return;
+    }
+    if (!isDirty || (await sheets.confirmDiscard())) {
       close();
     }
-  }, [close, sheets]);
+  }, [close, entry, sheets]);
 
   // ActionSheet reports a swipe and the back button alike, and keeps its back
   // listener after closing. Only a clean sheet on top may close itself.
@@ -115,7 +118,8 @@ export function SheetFrame({entry, isTopmost}) {
 }
 
 const styles = StyleSheet.create({
-  inert: {pointerEvents: 'none'},
+  // A closing sheet absorbs the second tap of a double tap.
+  inert: {pointerEvents: 'box-only'},
   container: {height: '100%'},
   spacer: {flexGrow: 1, minHeight: 8},
 });

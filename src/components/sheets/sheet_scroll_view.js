@@ -1,15 +1,52 @@
-import {useImperativeHandle} from 'react';
+import {useImperativeHandle, useState} from 'react';
+import {View} from 'react-native';
 import {useScrollHandlers} from 'react-native-actions-sheet';
-import {LegacyScrollView} from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  LegacyScrollView,
+} from 'react-native-gesture-handler';
+
+import {useFocusedFieldScroll} from '../forms/use_focused_field_scroll';
+
+// The sheet's swipe activates sooner than a native control's own drag, and
+// would cancel it. This makes the swipe wait until the touch ends.
+function SwipeBlocker({swipeRefs, children}) {
+  const [gesture] = useState(() =>
+    Gesture.Native().blocksExternalGesture(...swipeRefs),
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false}>{children}</View>
+    </GestureDetector>
+  );
+}
 
 /**
  * A ScrollView that shares touches with the sheet's swipe. For a FlashList in
  * a sheet, pass it as `renderScrollComponent`. ActionSheet's own ScrollView
  * passes `simultaneousHandlers`, which in Gesture Handler 3 only the legacy
- * component accepts.
+ * component accepts. With `blocksSwipe`, a drag inside never moves the sheet.
  */
-export function SheetScrollView({ref, onScroll, onLayout, ...props}) {
+export function SheetScrollView({
+  ref,
+  blocksSwipe,
+  onScroll,
+  onLayout,
+  children,
+  ...props
+}) {
   const handlers = useScrollHandlers();
+  const fieldScrollProps = useFocusedFieldScroll(handlers.ref, {
+    onScroll(event) {
+      handlers.onScroll(event);
+      onScroll?.(event);
+    },
+    onLayout(event) {
+      handlers.onLayout();
+      onLayout?.(event);
+    },
+  });
   useImperativeHandle(ref, () => handlers.ref.current);
   return (
     <LegacyScrollView
@@ -17,14 +54,14 @@ export function SheetScrollView({ref, onScroll, onLayout, ...props}) {
       bounces={false}
       {...props}
       {...handlers}
-      onScroll={event => {
-        handlers.onScroll(event);
-        onScroll?.(event);
-      }}
-      onLayout={event => {
-        handlers.onLayout();
-        onLayout?.(event);
-      }}
-    />
+      {...fieldScrollProps}>
+      {blocksSwipe ? (
+        <SwipeBlocker swipeRefs={handlers.simultaneousHandlers}>
+          {children}
+        </SwipeBlocker>
+      ) : (
+        children
+      )}
+    </LegacyScrollView>
   );
 }

@@ -23,7 +23,7 @@ export const ProgressSheet = observer(function ProgressSheet({
   );
   const percentage =
     progress &&
-    Math.floor((100 * progress.completedCount) / progress.totalCount);
+    Math.floor((100 * progress.completedCount) / (progress.totalCount || 1));
   return (
     <Sheet
       title={title}
