@@ -196,6 +196,14 @@ describe('missing files', () => {
     expect(project.trash.getAnchoredChanges(sceneId)).toMatchObject([{change}]);
   });
 
+  test('return when a late edit recreates the file', async () => {
+    const {store, project, sceneId} = await removeMiddleScene();
+    await typeInScene(project, sceneId, 'sh');
+    await store.flush();
+    expect(getSceneTitles(project)).toEqual(['z', 'a', 'm']);
+    expect(project.trash.items).toEqual([]);
+  });
+
   test('can be restored from their newest snapshot', async () => {
     const {project, sceneId} = await removeMiddleScene();
     await project.trash.restoreItem(sceneId);

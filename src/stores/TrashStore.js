@@ -47,6 +47,7 @@ export class TrashStore {
       items: computed,
       deleteNode: action,
       deleteEntity: action,
+      reinsertIfMissing: action,
       repairItem: action,
       restoreNode: action,
       restoreMissingScene: action,
@@ -143,8 +144,16 @@ export class TrashStore {
     const chapter = findRestoreParent(this.project, item);
     const filePath = createScenePath(chapter, summary.title);
     this.project.sceneFiles.create(id, filePath, getSceneFields(summary), body);
-    reinsertNode(this.project, item);
-    this.records.remove(id);
+    this.reinsertIfMissing(id);
+  }
+
+  /** Returns the scene of `id` to the tree if it is listed as missing. It has a file again. */
+  reinsertIfMissing(id) {
+    const item = this.records.get(id);
+    if (item?.isMissing && !this.project.manuscript.getScene(id)) {
+      reinsertNode(this.project, item);
+      this.records.remove(id);
+    }
   }
 
   /** Undoes each delete, and finishes each restore, that a crash interrupted. */

@@ -55,6 +55,7 @@ export class SceneWriter {
       wordCount: content.wordCount,
       warningCode: isReadable ? null : 'frontMatter',
     });
+    this.project.trash.reinsertIfMissing(id);
   }
 
   /** Writes the unsaved front matter changes of a scene, or creates a new one's file. */
