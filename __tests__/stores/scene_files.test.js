@@ -3,6 +3,7 @@ import {
   createTestProject,
   getNoticeMessages,
   getScenePath,
+  getSceneTitles,
   readSceneText,
   readSnapshots,
   restartApp,
@@ -189,6 +190,17 @@ describe('file names', () => {
     const path = getScenePath(project, scenes[0].id);
     expect(path).toBe('Projects/Tides/books/low-water/the-ebb/at-dawn.md');
     expect(await projectFs.read(path)).toContain('Salt.');
+  });
+
+  test('a scene titled by its file name keeps that title when the name is taken', async () => {
+    const {store, project, chapter, scene} = await adoptFile('Hi.');
+    project.manuscript.addScene(chapter.id, 'Dock');
+    project.manuscript.moveScene(scene.id, chapter.id);
+    await store.rescan();
+    expect(getSceneTitles((await restartApp(store)).project)).toEqual([
+      'Dock',
+      'dock',
+    ]);
   });
 
   test('a new scene never overwrites a file that the app has not seen', async () => {

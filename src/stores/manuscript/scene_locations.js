@@ -58,6 +58,13 @@ function findChapterPath(project, scene, stem) {
     : project.directory.findFreePath(directoryPath, stem, '.md');
 }
 
+/** A title that came from the file name `stem` must outlive a numbered name. */
+function keepTitle({sceneFiles}, {id, title, filePath, warning}, stem) {
+  if (title === stem && getFileStem(filePath) !== stem && !warning) {
+    sceneFiles.updateFields(id, {title});
+  }
+}
+
 /**
  * Queues the move of each scene's file into its chapter's directory.
  * `getStem(scene)` gives the file name, by default the present one.
@@ -74,10 +81,12 @@ export function relocateScenes(
         // Only a file in the trash must move. Any other can keep its path, and
         // must not hold back later saves.
         const mustMove = scene.filePath === getTrashedScenePath(sceneId);
+        const stem = getStem(scene);
         const move = moveSceneFile(project, sceneId, () =>
-          findChapterPath(project, scene, getStem(scene)),
+          findChapterPath(project, scene, stem),
         );
         await (mustMove ? move : move.catch(ignoreFileError));
+        keepTitle(project, scene, stem);
       }
     }
     project.bookRecords.saveScenePaths();
