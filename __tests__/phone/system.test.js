@@ -18,10 +18,22 @@ test("the keyboard's visibility follows the events that this platform sends", ()
   const phases = Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did'];
   for (const change of ['Show', 'Hide']) {
     phases.forEach(phase =>
-      DeviceEventEmitter.emit(`keyboard${phase}${change}`, {}),
+      DeviceEventEmitter.emit(`keyboard${phase}${change}`, {
+        endCoordinates: {height: 336},
+      }),
     );
   }
   expect(listener.mock.calls.flat()).toEqual([true, false]);
+});
+
+test("a hardware keyboard's shortcut bar is not an on-screen keyboard", () => {
+  const listener = jest.fn();
+  softKeyboard.subscribe(listener);
+  const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
+  DeviceEventEmitter.emit(`keyboard${phase}Show`, {
+    endCoordinates: {height: 69},
+  });
+  expect(listener.mock.calls).toEqual([[false]]);
 });
 
 test('a menu reports the id of the chosen action', () => {

@@ -16,11 +16,16 @@ const KEYBOARD_EVENTS = Platform.select({
   android: {show: 'keyboardDidShow', hide: 'keyboardDidHide'},
 });
 
+// A hardware keyboard's bar of suggestions also announces itself as a keyboard.
+const MAX_SHORTCUT_BAR_HEIGHT = 100;
+
 /** `listener(isVisible)` runs when the on-screen keyboard appears or leaves. */
 export const softKeyboard = {
   subscribe(listener) {
     const subscriptions = [
-      Keyboard.addListener(KEYBOARD_EVENTS.show, () => listener(true)),
+      Keyboard.addListener(KEYBOARD_EVENTS.show, ({endCoordinates}) =>
+        listener(endCoordinates.height > MAX_SHORTCUT_BAR_HEIGHT),
+      ),
       Keyboard.addListener(KEYBOARD_EVENTS.hide, () => listener(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());

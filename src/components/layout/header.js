@@ -32,7 +32,8 @@ export function Header({title, subtitle, leading, isFullWidth, children}) {
           icon={ChevronLeft}
           size={BACK_ICON_SIZE}
           label={t('common.back')}
-          onPress={() => navigation.goBack()}
+          // A second tap can land while the screen slides away.
+          onPress={() => navigation.isFocused() && navigation.goBack()}
         />
       )}
       <View style={[styles.middle, !hasBackButton && styles.inset]}>

@@ -24,6 +24,7 @@ export function PromptSheet({
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
+  const isSubmitting = isBusy && Boolean(onSubmit);
 
   function handleChangeText(newText) {
     setText(newText);
@@ -50,10 +51,11 @@ export function PromptSheet({
     <Sheet
       title={title}
       isDirty={text !== initialValue && text.trim() !== ''}
+      isDismissible={!isSubmitting}
       footer={
         <Button
           label={confirmLabel ?? t('common.save')}
-          isBusy={isBusy && Boolean(onSubmit)}
+          isBusy={isSubmitting}
           onPress={submit}
         />
       }>

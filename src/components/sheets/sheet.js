@@ -70,14 +70,13 @@ export function Sheet({
           )}
         </View>
         {headerAction}
-        {isDismissible && (
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            color="textSecondary"
-            onPress={dismiss}
-          />
-        )}
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          color="textSecondary"
+          isDisabled={!isDismissible}
+          onPress={dismiss}
+        />
       </View>
       <View style={[styles.main, isFooterAtSide && styles.mainWithSideFooter]}>
         {isScrollable ? (

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
@@ -13,6 +13,7 @@ const OPEN_SPRING = {
   overshootClamping: true,
 };
 const INITIAL_TRANSLATE_FACTOR = 0.6;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const HIDDEN_FROM_ACCESSIBILITY = {
   accessible: false,
   focusable: false,
@@ -32,6 +33,7 @@ export function SheetFrame({entry, isTopmost}) {
   const {colors} = useTheme();
   const actionSheetRef = useRef(null);
   const guardRef = useRef({isDirty: false, isDismissible: true});
+  const [openTime] = useState(() => performance.now());
 
   const close = useCallback(
     result => {
@@ -51,6 +53,13 @@ export function SheetFrame({entry, isTopmost}) {
       close();
     }
   }, [close, entry, sheets]);
+
+  // A double tap on the control that opens the sheet must not close it again.
+  function handleBackdropPress() {
+    if (performance.now() - openTime > DOUBLE_TAP_INTERVAL_MS) {
+      dismiss();
+    }
+  }
 
   // ActionSheet reports a swipe and the back button alike, and keeps its back
   // listener after closing. Only a clean sheet on top may close itself.
@@ -93,12 +102,12 @@ export function SheetFrame({entry, isTopmost}) {
         CustomHeaderComponent={
           <Pressable
             {...HIDDEN_FROM_ACCESSIBILITY}
-            onPress={dismiss}
+            onPress={handleBackdropPress}
             style={styles.spacer}
           />
         }
         closeOnTouchBackdrop={false}
-        onTouchBackdrop={dismiss}
+        onTouchBackdrop={handleBackdropPress}
         backdropProps={HIDDEN_FROM_ACCESSIBILITY}
         overlayColor={colors.scrim}
         defaultOverlayOpacity={OPACITY.scrim}
