@@ -1,7 +1,7 @@
 import {getStyledTexts, openEditor} from './support/editor_driver';
 
 function openCommentedEditor() {
-  const editor = openEditor('The boats lay like cattle.');
+  const editor = openEditor('The boats lay like planks.');
   const id = editor.buffer.comments.add('Why?', editor.findRange('lay like'));
   return {...editor, id, comments: editor.buffer.comments};
 }
@@ -31,11 +31,11 @@ test('an anchor follows text typed before it', () => {
 
 test('overlapping comments are both at the caret, shortest first', () => {
   const editor = openCommentedEditor();
-  editor.comments.add('Cows?', editor.findRange('like cattle'));
+  editor.comments.add('Flat?', editor.findRange('like planks'));
   editor.moveCaret(editor.findRange('ike').start);
   expect(editor.comments.atCaret.map(item => item.text)).toEqual([
     'Why?',
-    'Cows?',
+    'Flat?',
   ]);
 });
 

@@ -2,9 +2,9 @@ import {parseBody} from '../../src/editor/markdown/parse_body';
 import {getStyledTexts, openEditor} from './support/editor_driver';
 
 const WRAPPED_LINES = [
-  'The tide went out on a Tuesday and did not come back, and Ilse Marrow',
-  'noted it in the ledger, as she noted everything, before she went to',
-  'look.',
+  'The rain got into the lamp room again that same week, and Ilse Marrow',
+  'moved the charts to the top shelf, and the cat too, before going to',
+  'bed.',
 ];
 
 function getBlockStyles(markdown) {

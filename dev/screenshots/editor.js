@@ -14,6 +14,7 @@ import {
   getButton,
   getSheet,
   openProject,
+  openScene,
   openTab,
 } from '../../e2e/support/manuscript';
 import {
@@ -22,33 +23,33 @@ import {
   SAGA_DIRECTORY,
 } from '../../e2e/support/saga';
 
-const BODY = `The tide went out on a Tuesday and did not come back. Ilse Marrow noted it in the ledger, as she noted everything, and then she put down the pen and went to look.
+const BODY = `Rain had got into the lamp room again. Ilse Marrow moved the charts to the top shelf, moved the cat off the charts, and set a bucket under the worst of it before she lit the stove.
 
-“It’s only late,” said the ferryman. He had one boot on. Behind him the boats lay on their sides like cattle, and the gulls walked between them.
+“Roofer’s coming,” said the boy. He said so most weeks. Below them the boats nosed at their ropes like tired dogs, and nobody went out.
 
-“The sea is *never* late.”[^1]
+“He is *always* coming.”[^1]
 
-She had kept the tables for eleven years—her mother for thirty before that—and in all those pages there was not one blank line.
+The guild had promised slates for seven winters—tin, some years—and had sent a man with a notebook twice.
 
 * * *
 
-By noon the whole town had come down to the the wall. Nobody spoke above a murmur.
+Toward evening the wind swung round to the the north. The bucket stopped ringing.
 
-> Whoever walks the seabed walks at the Crown’s pleasure, and pays by the mile.
+> Repairs to the light are a matter for the keeper, who shall not undertake them.
 
-So the notice said, and the ink was already dry.
+She had that clause by heart, and a hammer under the bed.
 
-[^1]: The tables of 1802 record one exception.
+[^1]: The roofer died in 1799. Nobody told the guild.
 `;
 
 const COMMENTS = [
   [
-    'Behind him the boats lay on their sides like cattle',
-    'Has she ever seen cattle? Find an image from her own world.',
+    'the boats nosed at their ropes like tired dogs',
+    'Could she see them from up there, in this rain?',
     false,
   ],
   ['the smell of tar', 'Use this again at the launch.', false],
-  ['eleven years', 'Check against book two.', true],
+  ['seven winters', 'Check against book two.', true],
 ].map(([quote, text, resolved], index) => ({
   id: `comment${index}`,
   anchorStart: 0,
@@ -98,10 +99,18 @@ async function openChipSheet({page, input}, text, chipName) {
 }
 
 export const states = [
-  defineState('reading', ({input}) => input.waitFor()),
+  {
+    name: 'reading',
+    sample: 'series',
+    async reach({page}) {
+      await openProject(page, 'The Salt Meridian');
+      await openScene(page, 'The harbour at dawn');
+      await getPage(page).waitFor();
+    },
+  },
   defineState('typing', async ({app, input}) => {
     await app.setKeyboardSimulated(true);
-    await placeCaretAfter(input, 'nev');
+    await placeCaretAfter(input, 'alw');
   }),
   defineState('comment_chip', async ({app, input}) => {
     await app.setKeyboardSimulated(true);
@@ -113,13 +122,13 @@ export const states = [
   ),
   defineState('new_comment', async ({page, app, input}) => {
     await app.setKeyboardSimulated(true);
-    await selectText(input, 'one boot on');
+    await selectText(input, 'most weeks');
     await getButton(page, 'Add comment').click();
     await getSheet(page).waitFor();
   }),
   defineMenuState('comment_list', 'Comments'),
   defineState('footnote_sheet', context =>
-    openChipSheet(context, 'late.”', /^Footnote 1/),
+    openChipSheet(context, 'coming.”', /^Footnote 1/),
   ),
   defineMenuState('footnote_list', 'Footnotes'),
   defineState('suggestion', context =>
@@ -132,7 +141,7 @@ export const states = [
   defineState('find', async ({page, app}) => {
     await app.setKeyboardSimulated(true);
     await runSceneMenuAction(page, 'Find and replace');
-    await page.getByRole('searchbox').fill('noted');
+    await page.getByRole('searchbox').fill('moved');
   }),
   defineState('focus', async ({page}) => {
     await getButton(page, 'Focus mode').click();

@@ -59,10 +59,10 @@ export const states = [
   ),
   createDockState(
     'compare_formatting',
-    '# Low water\n\n“The sea is *never* late.”[^1]\n\nShe closed the ledger.\n\nNobody spoke.\n\n[^1]: It was late in 1802.',
+    '# Low water\n\n“He is *always* coming.”[^1]\n\nShe closed the ledger.\n\nNobody spoke.\n\n[^1]: He came in 1798.',
     [
       {
-        body: 'Low water\n\n“The sea is never late.”[^1]\n\nShe closed the ledger. Nobody spoke.\n\n[^1]: It was late once.',
+        body: 'Low water\n\n“He is always coming.”[^1]\n\nShe closed the ledger. Nobody spoke.\n\n[^1]: He came once.',
       },
     ],
     async page => {

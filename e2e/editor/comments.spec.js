@@ -1,6 +1,8 @@
 import {expect, test} from '../support/base';
 import {
   addComment,
+  buildDockFile,
+  DOCK_PATH,
   getPage,
   openDock,
   placeCaretAfter,
@@ -15,7 +17,7 @@ import {
   pressSheetButton,
 } from '../support/manuscript';
 
-const BODY = 'The boats lay on their sides like cattle.\n';
+const BODY = 'Two boats swung at their ropes like kites.\n';
 
 async function openCommentAt(page, text) {
   await placeCaretAfter(getPage(page), text);
@@ -27,7 +29,7 @@ test('a comment stays on its words after an edit and a restart', async ({
   app,
 }) => {
   await openDock({page, app}, BODY);
-  await addComment(page, 'like cattle', 'Find another image');
+  await addComment(page, 'like kites', 'Find another image');
   await getPage(page).press('Control+Home');
   await page.keyboard.type('Dawn. ');
   await waitUntilSaved(page);
@@ -37,7 +39,7 @@ test('a comment stays on its words after an edit and a restart', async ({
   await openCommentAt(page, 'like');
 
   await expect(
-    getSheet(page).getByText('like cattle', {exact: true}),
+    getSheet(page).getByText('like kites', {exact: true}),
   ).toBeVisible();
   await expect(getSheet(page).getByRole('textbox')).toHaveValue(
     'Find another image',
@@ -76,8 +78,8 @@ test('closing a half-written comment asks first', async ({page, app}) => {
 
 test('the chip shows an edited comment', async ({page, app}) => {
   await openDock({page, app}, BODY);
-  await addComment(page, 'cattle', 'Cows?');
-  await openCommentAt(page, 'cat');
+  await addComment(page, 'kites', 'Too light?');
+  await openCommentAt(page, 'kit');
   await submitAnnotation(page, 'Seals?', 'Done');
   await expect(getButton(page, 'Comment: Seals?')).toBeVisible();
 });
@@ -87,13 +89,13 @@ test('a resolved comment leaves the page, and can be reopened from the list', as
   app,
 }) => {
   await openDock({page, app}, BODY);
-  await addComment(page, 'cattle', 'Cows?');
-  await openCommentAt(page, 'cat');
+  await addComment(page, 'kites', 'Too light?');
+  await openCommentAt(page, 'kit');
   await pressSheetButton(page, 'Resolve');
   await expect(page.getByText('8 words · 1 min')).toBeVisible();
 
   await runSceneMenuAction(page, 'Comments');
-  await pressSheetButton(page, 'Comment: Cows? · Resolved');
+  await pressSheetButton(page, 'Comment: Too light? · Resolved');
   await pressSheetButton(page, 'Reopen');
 
   await expect(getSheet(page)).toContainText('1 open');
@@ -101,12 +103,12 @@ test('a resolved comment leaves the page, and can be reopened from the list', as
 
 test('Undo brings a deleted comment back', async ({page, app}) => {
   await openDock({page, app}, BODY);
-  await addComment(page, 'cattle', 'Cows?');
-  await openCommentAt(page, 'cat');
+  await addComment(page, 'kites', 'Too light?');
+  await openCommentAt(page, 'kit');
   await pressSheetButton(page, 'Delete comment');
   await expect(page.getByText('8 words · 1 min')).toBeVisible();
   await getButton(page, 'Undo').click();
-  await expect(getButton(page, 'Comment: Cows?')).toBeVisible();
+  await expect(getButton(page, 'Comment: Too light?')).toBeVisible();
 });
 
 test('overlapping comments share one chip, which lists both', async ({
@@ -114,8 +116,8 @@ test('overlapping comments share one chip, which lists both', async ({
   app,
 }) => {
   await openDock({page, app}, BODY);
-  await addComment(page, 'sides like', 'First');
-  await addComment(page, 'like cattle', 'Second');
+  await addComment(page, 'ropes like', 'First');
+  await addComment(page, 'like kites', 'Second');
   await placeCaretAfter(getPage(page), 'li');
   await getButton(page, '2 comments').click();
   await expect(
@@ -128,21 +130,36 @@ test('a comment whose words were deleted is listed as detached', async ({
   app,
 }) => {
   await openDock({page, app}, BODY);
-  await addComment(page, 'cattle', 'Cows?');
+  await addComment(page, 'kites', 'Too light?');
   await page.keyboard.press('Backspace');
   await runSceneMenuAction(page, 'Comments');
   await expect(
-    getButton(getSheet(page), 'Comment: Cows? · Detached'),
+    getButton(getSheet(page), 'Comment: Too light? · Detached'),
   ).toBeVisible();
 });
 
 test('the list scrolls the page to a comment', async ({page, app}) => {
   await openDock({page, app}, BODY + '\nAnother line.\n'.repeat(60));
-  await addComment(page, 'cattle', 'Cows?');
+  await addComment(page, 'kites', 'Too light?');
   await page.keyboard.press('Control+End');
-  const anchor = getPage(page).getByText('cattle', {exact: true});
+  const anchor = getPage(page).getByText('kites', {exact: true});
   await expect(anchor).not.toBeInViewport();
   await runSceneMenuAction(page, 'Comments');
-  await pressSheetButton(page, 'Show in the text: Cows?');
+  await pressSheetButton(page, 'Show in the text: Too light?');
   await expect(anchor).toBeInViewport();
+});
+
+test('a new comment finds its words after another app moved them', async ({
+  page,
+  app,
+}) => {
+  await openDock({page, app}, BODY);
+  await placeCaretAfter(getPage(page), 'kit');
+  await getButton(page, 'Add comment').click();
+  await app.runInBackground(() =>
+    app.writeFile(DOCK_PATH, buildDockFile(`At dawn it rained. ${BODY}`)),
+  );
+  await page.getByText('Changed outside Deckle').waitFor();
+  await submitAnnotation(page, 'Too light?');
+  await expect(getPage(page).getByText('kites', {exact: true})).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import {expect, test} from '../support/base';
 import {
+  buildDockFile,
+  DOCK_PATH,
   expectDockBody,
   expectParagraphs,
   getPage,
@@ -68,4 +70,24 @@ test('a scene that is only being read asks where the footnote belongs', async ({
   await openDock({page, app}, BODY);
   await getButton(page, 'Add footnote').click();
   await expect(page.getByRole('status')).toContainText('Tap the text where');
+});
+
+test('a footnote without a marker is listed', async ({page, app}) => {
+  await openDock({page, app}, 'He left.\n\n[^1]: Until spring.\n');
+  await runSceneMenuAction(page, 'Footnotes');
+  await expect(getButton(page, 'Until spring. · No marker')).toBeVisible();
+});
+
+test('an edit of a footnote that another app removed stays in its sheet', async ({
+  page,
+  app,
+}) => {
+  await openDock({page, app}, BODY);
+  await openFootnoteSheet(page);
+  await app.runInBackground(() =>
+    app.writeFile(DOCK_PATH, buildDockFile('He left.\n')),
+  );
+  await page.getByText('Changed outside Deckle').waitFor();
+  await submitAnnotation(page, 'Until autumn.', 'Done');
+  await expect(getSheet(page)).toContainText('this footnote is gone');
 });

@@ -12,12 +12,12 @@ import {
 import {getButton} from '../support/manuscript';
 
 for (const [label, expectedBody] of [
-  ['Bold', 'The sea is **never** late.\n'],
-  ['Italic', 'The sea is *never* late.\n'],
-  ['Underline', 'The sea is <u>never</u> late.\n'],
+  ['Bold', 'The bell is **never** wrong.\n'],
+  ['Italic', 'The bell is *never* wrong.\n'],
+  ['Underline', 'The bell is <u>never</u> wrong.\n'],
 ]) {
   test(`${label} marks the selection`, async ({page, app}) => {
-    await openDock({page, app}, 'The sea is never late.\n');
+    await openDock({page, app}, 'The bell is never wrong.\n');
     await selectText(getPage(page), 'never');
     await getButton(page, label).click();
     await expectDockBody(app, expectedBody);
@@ -36,7 +36,7 @@ test('a mark chosen at the caret applies to what is typed next', async ({
 });
 
 test('the toolbar shows the marks at the caret', async ({page, app}) => {
-  await openDock({page, app}, 'The sea is *never* late.\n');
+  await openDock({page, app}, 'The bell is *never* wrong.\n');
   await placeCaretAfter(getPage(page), 'nev');
   await expect(getButton(page, 'Italic')).toHaveAttribute(
     'aria-pressed',
@@ -87,8 +87,8 @@ test('a keyboard shortcut marks the selection', async ({page, app}) => {
 });
 
 test('the status bar counts the selected words', async ({page, app}) => {
-  await openDock({page, app}, 'The sea is never late.\n');
-  await selectText(getPage(page), 'sea is never');
+  await openDock({page, app}, 'The bell is never wrong.\n');
+  await selectText(getPage(page), 'bell is never');
   await expect(page.getByText('3 of 5 words')).toBeVisible();
 });
 

@@ -44,7 +44,7 @@ export function readComments(layout) {
 }
 
 /** Returns the occurrence of the quote that is nearest to the stored anchor. */
-function findAnchor(text, {anchorStart, anchorEnd, quote}) {
+export function findAnchor(text, {anchorStart, anchorEnd, quote}) {
   if (anchorStart >= anchorEnd) {
     return null;
   }

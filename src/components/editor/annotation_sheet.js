@@ -14,6 +14,8 @@ import {useEditorLayout} from './use_editor_layout';
  * The form of a comment or footnote; `kind` is its key in the strings. Without
  * `onDelete` it is a new one. `onSave(text)` receives trimmed text.
  * `secondaryAction` is `{label, icon, onPress(text)}` and also closes the sheet.
+ * `hasTarget()` is false once a reload has removed what the text belongs to; the
+ * sheet then stays open with the text.
  */
 export function AnnotationSheet({
   kind,
@@ -22,6 +24,7 @@ export function AnnotationSheet({
   quote,
   initialText = '',
   secondaryAction,
+  hasTarget = () => true,
   onSave,
   onDelete,
   close,
@@ -30,16 +33,23 @@ export function AnnotationSheet({
   const {notices} = useStore();
   const {isCramped} = useEditorLayout();
   const [text, setText] = useState(initialText);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const isEmpty = text.trim() === '';
+  const [error, setError] = useState(null);
   const isNew = !onDelete;
 
   function submit(handleText) {
-    setIsSubmitted(true);
-    if (!isEmpty) {
+    if (text.trim() === '') {
+      setError(t(`editor.${kind}.required`));
+    } else if (!hasTarget()) {
+      setError(t(`editor.${kind}.targetGone`));
+    } else {
       handleText(text.trim());
       close();
     }
+  }
+
+  function handleChangeText(newText) {
+    setText(newText);
+    setError(null);
   }
 
   function remove() {
@@ -83,8 +93,8 @@ export function AnnotationSheet({
         accessibilityLabel={t(`editor.${kind}.label`)}
         placeholder={t(`editor.${kind}.placeholder`)}
         value={text}
-        error={isSubmitted && isEmpty ? t(`editor.${kind}.required`) : null}
-        onChangeText={setText}
+        error={error}
+        onChangeText={handleChangeText}
         multiline
         autoFocus={isNew}
       />

@@ -31,6 +31,9 @@ export function FootnoteSheet({buffer, footnote, close}) {
       title={t('editor.footnote.title', footnote)}
       quote={getMarkerContext(buffer, footnote.start)}
       initialText={footnote.text}
+      hasTarget={() =>
+        buffer.footnotes.items.some(({id}) => id === footnote.id)
+      }
       onSave={text => buffer.footnotes.update(footnote.id, text)}
       onDelete={() => buffer.footnotes.remove(footnote.id)}
       close={close}
