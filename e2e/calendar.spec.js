@@ -94,6 +94,13 @@ test.describe('with scenes on the same day of two years', () => {
     await expect(page.getByLabel('Days in month 2')).toHaveValue('101');
   });
 
+  test('a renamed weekday names its days', async ({page}) => {
+    await getButton(page, 'Calendar settings').click();
+    await page.getByLabel('Name of weekday 3').fill('Neap');
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, 'Neap, 1 Month 2, year 1')).toBeVisible();
+  });
+
   test('leaving edited settings asks first', async ({page}) => {
     await getButton(page, 'Calendar settings').click();
     await page.getByLabel('Name of month 1').fill('Thaw');
@@ -130,6 +137,14 @@ test('in landscape a scene is dragged from the side pane', async ({
   await openSagaPlan({page, app}, 'Calendar');
   await dragToDay(page, 'Set date for Dock', '9 Month 1, year 1');
   await expectOneEntry(page, '9 Month 1, year 1');
+});
+
+test('in landscape the date picker clears a date', async ({page, app}) => {
+  await page.setViewportSize({width: 844, height: 390});
+  await openSagaPlan({page, app}, 'Calendar', {dates: {Dock: '1-1-1'}});
+  await runMenuAction(page, 'Dock', 'Change date');
+  await pressSheetButton(page, 'Clear date');
+  await expect(getButton(page, 'Set date for Dock')).toBeVisible();
 });
 
 test('a calendar and dates edited out of range hide no scene', async ({

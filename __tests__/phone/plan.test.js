@@ -42,6 +42,13 @@ test('calendar settings show the months', async () => {
   expect(await findByLabel('Name of month 2')).toHaveDisplayValue('Bloom');
 });
 
+test('the date picker of an event shows its month', async () => {
+  await openPlanView('Timeline');
+  await pressControl('button', /^The last high tide/);
+  await pressControl('button', /^Story date/);
+  expect(await findByRole('button', /, 2 Thaw 412/)).toBeSelected();
+});
+
 test('a saved smart list runs', async () => {
   await pressControl('button', /^Smart lists/);
   await pressControl('button', /^Heist scenes to revise/);

@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +9,7 @@ import {CardSegment} from '../../cells/card';
 import {Row} from '../../cells/row';
 import {IconButton} from '../../controls/icon_button';
 import {joinDetails} from '../../formatting';
+import {GripIcon} from '../../reorder/grip_icon';
 import {useStore} from '../../store_context';
 import {useDragGesture} from '../../use_drag_gesture';
 import {getShownBookTitle} from '../item_labels';
@@ -55,7 +55,7 @@ export const AgendaRow = observer(function AgendaRow({
           <GestureDetector gesture={gesture}>
             <View collapsable={false}>
               <IconButton
-                icon={GripVertical}
+                icon={GripIcon}
                 size={SIZES.iconMedium}
                 color="textSecondary"
                 label={t(gripLabel, {name: title})}

@@ -66,6 +66,7 @@ export const MonthRow = memo(function MonthRow({
       <FormField
         accessibilityLabel={t('plan.settings.monthName', {number})}
         value={month.name}
+        isInvalid={Boolean(nameErrorCode)}
         onChangeText={name => updateMonth({name})}
         selectTextOnFocus
         style={styles.name}
@@ -73,6 +74,7 @@ export const MonthRow = memo(function MonthRow({
       <IntegerField
         accessibilityLabel={t('plan.settings.monthLength', {number})}
         value={month.days}
+        isInvalid={Boolean(daysErrorCode)}
         onChangeText={days => updateMonth({days})}
         style={styles.days}
       />
@@ -94,6 +96,7 @@ export const WeekDayRow = memo(function WeekDayRow({
       <FormField
         accessibilityLabel={t('plan.settings.weekDayName', {number})}
         value={name}
+        isInvalid={Boolean(errorCode)}
         onChangeText={newName =>
           updateDraft(draft => renameWeekDay(draft, index, newName))
         }

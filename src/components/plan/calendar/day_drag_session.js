@@ -14,8 +14,10 @@ function measureFrame(view) {
  * rows, list}`: the view that the preview floats in, the view that clips the
  * grid, the grid's rows, and the FlashList that scrolls them.
  *
- * Points are in page coordinates. `onChange({x, y, day})` reports the pointer
- * within the container, and the day under it or null.
+ * Points are in page coordinates. A gesture's absolute position and `measure`
+ * both start at the root view, with or without edge-to-edge.
+ * `onChange({x, y, day})` reports the pointer within the container, and the day
+ * under it or null.
  */
 export class DayDragSession {
   day = null;

@@ -1,4 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import {AppText} from '../../app_text';
 import {Chip} from '../../controls/chip';
 import {ScreenList} from '../../layout/screen_content';
 import {useContentMargin} from '../../layout/use_content_margin';
+import {GripIcon} from '../../reorder/grip_icon';
 import {useDragGesture} from '../../use_drag_gesture';
 
 const MAX_CHIP_WIDTH = 240;
@@ -24,12 +24,12 @@ function TrayChip({item, isDragged, startDrag, onPress}) {
   });
   const {title} = item.source;
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View
         collapsable={false}
         style={[styles.chip, isDragged && styles.lifted]}>
         <Chip
-          icon={GripVertical}
+          icon={GripIcon}
           label={title}
           accessibilityLabel={t('plan.actions.setDateFor', {name: title})}
           onPress={handlePress}
