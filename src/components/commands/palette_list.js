@@ -7,7 +7,8 @@ import {AppText} from '../app_text';
 import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {PaletteRow} from './palette_row';
 
-const INITIAL_ROW_COUNT = 12;
+// Enough to fill the palette at its greatest height.
+const INITIAL_ROW_COUNT = 10;
 const WINDOW_SIZE = 3;
 
 /**
