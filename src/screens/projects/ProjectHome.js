@@ -65,7 +65,8 @@ const ProjectOverview = observer(function ProjectOverview() {
     },
   ];
 
-  // The books appear first; the sections below them follow a frame later.
+  // The books appear first. Warnings, which visit every record, and the
+  // sections below the books follow a frame later.
   const isAfterFirstFrame = useDeferredValue(true, false);
 
   function openBook(book) {
@@ -105,7 +106,9 @@ const ProjectOverview = observer(function ProjectOverview() {
               title={project.name}
               subtitle={formatProjectSize(summary)}
             />
-            <ProjectWarningBanner style={styles.banner} />
+            {isAfterFirstFrame && (
+              <ProjectWarningBanner style={styles.banner} />
+            )}
             <SectionLabel
               title={t('projectHome.books')}
               action={
