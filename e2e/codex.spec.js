@@ -97,6 +97,17 @@ test('an invalid number is explained beside its field, and kept', async ({
   );
 });
 
+test('Save returns to an invalid field', async ({page}) => {
+  await openEntity(page, 'Ilse Marrow');
+  await getButton(page, 'Edit entry').click();
+  await fillField(page, 'Age', 'thirty');
+  await fillField(page, 'Goal', 'Sleep');
+  await pressSheetButton(page, 'Save');
+  await expect(
+    getSheet(page).getByRole('textbox', {name: 'Age'}),
+  ).toBeFocused();
+});
+
 test('a tapped field is ready for typing', async ({page}) => {
   await openEntity(page, 'Ilse Marrow');
   await getFieldRow(page, 'Goal: .*').click();

@@ -13,7 +13,7 @@ import {useStore} from '../store_context';
 import {AnchorSheet} from './anchor_sheet';
 import {useSheetForm} from './use_sheet_form';
 import {createDrafts, parseDrafts} from './value_drafts';
-import {ValueInputs} from './value_inputs';
+import {ValueInput} from './value_input';
 import {formatAnchor, formatChange} from './world_labels';
 
 /**
@@ -76,7 +76,7 @@ export function ChangeSheet({entity, change, initialAnchorId = null, close}) {
       draft.values,
     );
     if (Object.keys(valueErrors).length > 0) {
-      form.setErrors({values: valueErrors});
+      form.showErrors(valueErrors);
     } else {
       const {anchorId} = draft;
       timeline.saveChange(entity.id, {id: change?.id, anchorId, values});
@@ -134,12 +134,15 @@ export function ChangeSheet({entity, change, initialAnchorId = null, close}) {
           ))}
         </ChipGroup>
       </FieldFrame>
-      <ValueInputs
-        fields={changedFields}
-        entityId={entity.id}
-        form={form}
-        getHint={getHint}
-      />
+      {changedFields.map(field => (
+        <ValueInput
+          key={field.key}
+          field={field}
+          entityId={entity.id}
+          form={form}
+          hint={getHint(field)}
+        />
+      ))}
     </Sheet>
   );
 }

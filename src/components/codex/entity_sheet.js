@@ -9,7 +9,7 @@ import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {useSheetForm} from './use_sheet_form';
 import {createDrafts, parseDrafts} from './value_drafts';
-import {ValueInputs} from './value_inputs';
+import {ValueInput} from './value_input';
 import {formatFirstChangeHint} from './world_labels';
 
 const ALIAS_SEPARATOR = /[,，、،\n]/;
@@ -40,7 +40,7 @@ export function EntitySheet({entity, shouldFocusAliases = false, close}) {
     const name = validateName(draft.name);
     const aliasText = aliases.some(isTooLong) && t('errors.nameTooLong');
     if (name || aliasText || Object.keys(valueErrors).length > 0) {
-      form.setErrors({name, aliasText, values: valueErrors});
+      form.showErrors({name, aliasText, ...valueErrors});
     } else {
       world.updateEntity(entity.id, {name: draft.name, aliases, values});
       close();
@@ -58,6 +58,7 @@ export function EntitySheet({entity, shouldFocusAliases = false, close}) {
       <FormField
         label={t('common.name')}
         value={draft.name}
+        ref={form.registerInput('name')}
         error={errors.name}
         autoCapitalize="words"
         autoCorrect={false}
@@ -67,17 +68,21 @@ export function EntitySheet({entity, shouldFocusAliases = false, close}) {
         label={t('world.entity.aliases')}
         hint={t('world.entity.aliasesHint')}
         value={draft.aliasText}
+        ref={form.registerInput('aliasText')}
         error={errors.aliasText}
         autoFocus={shouldFocusAliases}
         autoCorrect={false}
         onChangeText={aliasText => form.update({aliasText})}
       />
-      <ValueInputs
-        fields={fields}
-        entityId={entity.id}
-        form={form}
-        getHint={field => formatFirstChangeHint(world, entity, field)}
-      />
+      {fields.map(field => (
+        <ValueInput
+          key={field.key}
+          field={field}
+          entityId={entity.id}
+          form={form}
+          hint={formatFirstChangeHint(world, entity, field)}
+        />
+      ))}
     </Sheet>
   );
 }

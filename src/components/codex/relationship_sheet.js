@@ -134,6 +134,7 @@ export const RelationshipSheet = observer(function RelationshipSheet({
         label={t('world.relationships.role')}
         placeholder={t('world.relationships.rolePlaceholder')}
         value={draft.role}
+        ref={form.registerInput('role')}
         error={errors.role}
         autoCapitalize="none"
         onChangeText={setRole}
@@ -162,6 +163,7 @@ export const RelationshipSheet = observer(function RelationshipSheet({
           label={t('world.relationships.inverseRole')}
           hint={t('world.relationships.inverseHint')}
           value={draft.inverseRole}
+          ref={form.registerInput('inverseRole')}
           error={errors.inverseRole}
           autoCapitalize="none"
           onChangeText={inverseRole => form.update({inverseRole})}

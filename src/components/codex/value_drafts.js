@@ -3,6 +3,11 @@ import {i18n} from '../../locales';
 
 const TYPED_KINDS = ['text', 'number'];
 
+/** Returns the name of a field's input, which no other input of a form has. */
+export function getValueInputName(key) {
+  return `values.${key}`;
+}
+
 /** Returns what the inputs of `fields` start with, by key: text for a typed kind, else the value or null. */
 export function createDrafts(world, fields, values) {
   const createDraft = (field, value = null) =>
@@ -14,7 +19,8 @@ export function createDrafts(world, fields, values) {
 
 /**
  * Parses the `drafts` of `fields`, by key. Returns `{values, errors}`: an empty
- * draft gives null, and `errors` holds a message for each invalid one.
+ * draft gives null, and `errors` holds a message for each invalid one, by
+ * input name.
  */
 export function parseDrafts(fields, drafts) {
   const values = {};
@@ -26,7 +32,7 @@ export function parseDrafts(fields, drafts) {
     } else if (kind !== 'number') {
       values[key] = draft;
     } else if (parseNumber(draft) === null) {
-      errors[key] = i18n.t('errors.numberInvalid');
+      errors[getValueInputName(key)] = i18n.t('errors.numberInvalid');
     } else {
       values[key] = parseNumber(draft);
     }

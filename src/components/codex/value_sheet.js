@@ -4,8 +4,8 @@ import {Button} from '../controls/button';
 import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {useSheetForm} from './use_sheet_form';
-import {createDrafts, parseDrafts} from './value_drafts';
-import {ValueInput} from './value_inputs';
+import {createDrafts, getValueInputName, parseDrafts} from './value_drafts';
+import {ValueInput} from './value_input';
 import {formatFirstChangeHint} from './world_labels';
 
 /** Edits the base value of one `field` of `entity`. */
@@ -14,13 +14,13 @@ export function ValueSheet({entity, field, close}) {
   const {world} = useStore().project;
   const form = useSheetForm(
     () => ({values: createDrafts(world, [field], entity.values)}),
-    {default: 'entity'},
+    {default: getValueInputName(field.key)},
   );
 
   function save() {
     const {values, errors} = parseDrafts([field], form.draft.values);
-    if (errors[field.key]) {
-      form.setErrors({values: errors});
+    if (Object.keys(errors).length > 0) {
+      form.showErrors(errors);
     } else {
       const oldValues = world.requireEntity(entity.id).values;
       world.updateEntity(entity.id, {values: {...oldValues, ...values}});
@@ -40,10 +40,8 @@ export function ValueSheet({entity, field, close}) {
         isOnlyInput
         field={field}
         entityId={entity.id}
-        draft={form.draft.values[field.key]}
-        error={form.errors.values?.[field.key] ?? form.errors.entity}
+        form={form}
         hint={formatFirstChangeHint(world, entity, field)}
-        onChange={value => form.update({values: {[field.key]: value}})}
       />
     </Sheet>
   );

@@ -27,12 +27,10 @@ export const RelationshipsSection = observer(function RelationshipsSection({
   const {t} = useTranslation();
   const {world} = useStore().project;
   const sheets = useSheets();
-  const items = world.relationships
-    .listFor(entity.id)
-    .map(relationship => ({
-      relationship,
-      other: world.getEntity(relationship.toId),
-    }));
+  const items = world.relationships.listFor(entity.id).map(relationship => ({
+    relationship,
+    other: world.getEntity(relationship.toId),
+  }));
   const edit = relationship => sheets.open(RelationshipSheet, {relationship});
 
   function renderRelationship({relationship, other}) {

@@ -92,6 +92,7 @@ export function FieldSheet({typeId, field, close}) {
       <FormField
         label={t('world.fields.label')}
         value={draft.label}
+        ref={form.registerInput('label')}
         error={errors.label}
         autoFocus={!field}
         onChangeText={label => form.update({label})}
@@ -114,6 +115,7 @@ export function FieldSheet({typeId, field, close}) {
           label={t('world.fields.options')}
           hint={t('world.fields.optionsHint')}
           value={draft.options.join('\n')}
+          ref={form.registerInput('options')}
           error={errors.options}
           onChangeText={text => form.update({options: text.split('\n')})}
         />

@@ -7,6 +7,7 @@ import {ChoiceField} from '../forms/choice_field';
 import {FormField} from '../forms/form_field';
 import {StoryDateField} from '../plan/story_date_field';
 import {EntityField} from './entity_field';
+import {getValueInputName} from './value_drafts';
 
 // The numeric keypad of iOS has no minus sign.
 const NUMBER_KEYBOARD =
@@ -14,17 +15,18 @@ const NUMBER_KEYBOARD =
 
 const MAX_SINGLE_LINE_LENGTH = 32;
 
-/** The input for one `field`. With `isOnlyInput`, a typed one takes the focus, and text gets several lines. */
-export function ValueInput({
-  field,
-  entityId,
-  draft,
-  onChange,
-  error,
-  hint,
-  isOnlyInput = false,
-}) {
+/**
+ * The input for `field` of the entity `entityId`, over `form.draft.values` from
+ * `createDrafts`. With `isOnlyInput`, a typed one takes the focus, and text gets
+ * several lines.
+ */
+export function ValueInput({field, entityId, form, hint, isOnlyInput = false}) {
   const {t} = useTranslation();
+  const {values} = form.draft;
+  const draft = values[field.key];
+  const inputName = getValueInputName(field.key);
+  const onChange = value =>
+    form.update({values: {...values, [field.key]: value}});
   // Decided once, because a native input loses focus when `multiline` changes.
   const [isLong] = useState(
     isOnlyInput || draft?.length > MAX_SINGLE_LINE_LENGTH,
@@ -65,7 +67,8 @@ export function ValueInput({
       return (
         <FormField
           {...props}
-          error={error}
+          ref={form.registerInput(inputName)}
+          error={form.errors[inputName]}
           value={draft}
           onChangeText={onChange}
           autoFocus={isOnlyInput}
@@ -75,20 +78,4 @@ export function ValueInput({
         />
       );
   }
-}
-
-/** An input for each of `fields` of the entity `entityId`, over `form.draft.values` from `createDrafts`. */
-export function ValueInputs({fields, entityId, form, getHint}) {
-  const {values} = form.draft;
-  return fields.map(field => (
-    <ValueInput
-      key={field.key}
-      field={field}
-      entityId={entityId}
-      draft={values[field.key]}
-      error={form.errors.values?.[field.key]}
-      hint={getHint(field)}
-      onChange={value => form.update({values: {...values, [field.key]: value}})}
-    />
-  ));
 }
