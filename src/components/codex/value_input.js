@@ -31,7 +31,7 @@ export function ValueInput({field, entityId, form, hint, isOnlyInput = false}) {
   const [isLong] = useState(
     isOnlyInput || draft?.length > MAX_SINGLE_LINE_LENGTH,
   );
-  const props = {label: field.label, hint};
+  const props = {label: field.label, hint, error: form.errors[inputName]};
   switch (field.kind) {
     case 'date':
       return (
@@ -68,7 +68,6 @@ export function ValueInput({field, entityId, form, hint, isOnlyInput = false}) {
         <FormField
           {...props}
           ref={form.registerInput(inputName)}
-          error={form.errors[inputName]}
           value={draft}
           onChangeText={onChange}
           autoFocus={isOnlyInput}
