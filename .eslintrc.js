@@ -99,7 +99,12 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: {es2022: true},
-  globals: {atob: 'readonly', btoa: 'readonly', performance: 'readonly'},
+  globals: {
+    atob: 'readonly',
+    btoa: 'readonly',
+    performance: 'readonly',
+    TextEncoder: 'readonly',
+  },
   ignorePatterns: ['/android/', '/ios/', '/build/', '/test-results/'],
   rules: {'no-undef': 'error'},
   overrides: [

@@ -39,19 +39,19 @@ const OPERATIONS = {
     manuscript.books.length &&
     manuscript.moveBook(pickItem(manuscript.books, first).id, second % 3),
   moveAct: ({manuscript}, [first, second, third]) =>
-    manuscript.moveAct(
+    manuscript.moveNode(
       pickItem(getActs(manuscript), first)?.id,
       pickItem(manuscript.books, second)?.id,
       third % 3,
     ),
   moveChapter: ({manuscript}, [first, second, third]) =>
-    manuscript.moveChapter(
+    manuscript.moveNode(
       pickItem(getChapters(manuscript), first)?.id,
       pickItem(getActs(manuscript), second)?.id,
       third % 3,
     ),
   moveScene: ({manuscript}, [first, second, third]) =>
-    manuscript.moveScene(
+    manuscript.moveNode(
       pickItem(manuscript.scenes, first)?.id,
       pickItem(getChapters(manuscript), second)?.id,
       third % 3,

@@ -7,10 +7,15 @@ let heist;
 let sceneId;
 
 const listNames = items => items.map(item => item.name);
-const listScenePlotlines = (project = context.project) =>
-  listNames(
-    project.plan.plotlines.listForScene(project.manuscript.getScene(sceneId)),
-  );
+
+function findScenePlotlines({manuscript, plan} = context.project) {
+  const {book, plotlineIds} = manuscript.getScene(sceneId);
+  return plan.plotlines
+    .listForBook(book.id)
+    .filter(({id}) => plotlineIds.includes(id));
+}
+
+const listScenePlotlines = project => listNames(findScenePlotlines(project));
 
 beforeEach(async () => {
   context = await createTestProject({Dock: 'Ash.'});
@@ -33,7 +38,7 @@ test('a second toggle takes the scene off', () => {
 
 test('a plotline keeps its scenes when it is renamed and recoloured', () => {
   plotlines.update(heist.id, {name: ' Theft ', color: '#4670B2'});
-  expect(plotlines.listForScene(context.scenes[0])).toMatchObject([
+  expect(findScenePlotlines()).toMatchObject([
     {name: 'Theft', color: '#4670B2'},
   ]);
 });
@@ -71,7 +76,7 @@ test('editing a plotline that is gone is reported', () => {
 describe('a scene that moves to another book', () => {
   beforeEach(() => {
     const chapter = addBookWithChapter(context.project, 'Book 2');
-    context.project.manuscript.moveScene(sceneId, chapter.id);
+    context.project.manuscript.moveNode(sceneId, chapter.id);
   });
 
   test('is on no plotline of its former book', () => {
@@ -90,7 +95,7 @@ describe('a scene that moves to another book', () => {
     const {manuscript} = context.project;
     const tide = plotlines.add(manuscript.books[1].id, {name: 'Tide'});
     plotlines.toggleScene(sceneId, tide.id);
-    manuscript.moveScene(sceneId, context.chapter.id);
+    manuscript.moveNode(sceneId, context.chapter.id);
     expect(listScenePlotlines()).toEqual(['Heist']);
   });
 });

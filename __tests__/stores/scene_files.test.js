@@ -195,7 +195,7 @@ describe('file names', () => {
   test('a scene titled by its file name keeps that title when the name is taken', async () => {
     const {store, project, chapter, scene} = await adoptFile('Hi.');
     project.manuscript.addScene(chapter.id, 'Dock');
-    project.manuscript.moveScene(scene.id, chapter.id);
+    project.manuscript.moveNode(scene.id, chapter.id);
     await store.rescan();
     expect(getSceneTitles((await restartApp(store)).project)).toEqual([
       'Dock',

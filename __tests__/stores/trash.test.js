@@ -4,6 +4,7 @@ import {
   readSceneText,
   readSnapshots,
   restartApp,
+  typeAtEnd,
   typeInScene,
 } from '../support/app';
 
@@ -99,7 +100,7 @@ test('purging a scene removes its text, history and changes over time', async ()
 test('a deleted entity is restored with the notes that were just typed', async () => {
   const {store, project, scenes} = await createTestProject({Dock: ''});
   addCharacter(project, scenes[0].id);
-  project.documents.openNotes('ilse').buffer.insertText('Left-handed');
+  typeAtEnd(project.documents.openNotes('ilse'), 'Left-handed');
   project.trash.deleteEntity('ilse');
   await store.flush();
   const restartedProject = (await restartApp(store)).project;

@@ -87,7 +87,7 @@ test('states follow a reordering of the books', async () => {
 
 test('a change moves with its scene to another book', async () => {
   const {manuscript, getId, getAges} = await createSeries({A1a: 30});
-  manuscript.moveScene(getId('A1a'), getId('B2'), 1);
+  manuscript.moveNode(getId('A1a'), getId('B2'), 1);
   expect(getAges('B2a', 'B2b')).toEqual([20, 30]);
 });
 

@@ -7,7 +7,7 @@ const CREATED_AT = '2026-01-01T09:00:00.000Z';
 export const SAGA_DIRECTORY = 'Projects/Saga';
 
 /** Books → acts → chapters → scene titles. */
-export const SAGA_BOOKS = {
+const SAGA_BOOKS = {
   Ebb: {
     Morning: {Harbour: ['Dock', 'Bell'], Market: ['Stall']},
     Evening: {Causeway: ['Wreck']},

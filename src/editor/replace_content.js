@@ -33,7 +33,7 @@ export function getInheritedMarks(doc, {from, to}) {
 }
 
 /** Converts plain `text` to block nodes that continue `parentNode`. */
-export function createTextBlocks(text, marks, parentNode) {
+function createTextBlocks(text, marks, parentNode) {
   const style = parentNode.attrs.style === 'quote' ? 'quote' : 'body';
   return splitParagraphs(text.replace(/\r\n?/g, '\n')).map(paragraph =>
     schema.nodes.block.create({style}, createInlineNodes(paragraph, marks)),

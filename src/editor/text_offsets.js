@@ -18,7 +18,7 @@ export function findBlockIndex({blockOffsets}, offset) {
  * separator, a scene break or a footnote marker moves to its start if `bias` is
  * negative, and to its end otherwise.
  */
-export function toPosition(layout, offset, bias = -1) {
+function toPosition(layout, offset, bias = -1) {
   const blockIndex = findBlockIndex(layout, offset);
   const {blocks} = layout;
   let position = 1;

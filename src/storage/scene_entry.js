@@ -10,7 +10,7 @@ import {MAX_SCENE_BYTES} from './project_layout';
 // {filePath, size, modifiedTime, hash, headerId, wordCount, warningCode} and
 // the SCENE_FIELD_KEYS.
 
-export const SCENE_FIELD_KEYS = [
+const SCENE_FIELD_KEYS = [
   'title',
   'storyDate',
   'povEntityId',

@@ -5,7 +5,7 @@ import {AppText} from '../app_text';
 import {Icon} from '../icon';
 
 /** Returns the capitals of the last `count` words of `name`. */
-export function getInitials(name, count = 2) {
+function getInitials(name, count = 2) {
   const initials = name.match(/(?<![\p{L}\p{N}\p{M}'’])[\p{L}\p{N}]/gu) ?? [];
   return initials.slice(-count).join('').toUpperCase();
 }

@@ -2,6 +2,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Superscript from 'lucide-react-native/icons/superscript';
 import {observer} from 'mobx-react';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CodexNameChip, useCaretEntity} from '../codex/codex_name_chip';
@@ -86,7 +87,9 @@ const NameChipOrStatistics = observer(function NameChipOrStatistics({
  */
 export const CaretStatus = observer(function CaretStatus({session}) {
   const {buffer} = session;
-  if (!session.canEdit) {
+  // The first readability score counts every syllable, so the page is drawn first.
+  const isPageDrawn = useDeferredValue(buffer) === buffer;
+  if (!session.canEdit || !isPageDrawn) {
     return null;
   }
   if (!session.isWriting) {

@@ -100,7 +100,7 @@ export const Outline = observer(function Outline({book, header}) {
       renderItem={renderRow}
       getDropTargets={row => listOutlineDropTargets(rows, row)}
       onDrop={(row, {parent, index}) =>
-        runAction(() => manuscript.moveNode(row.node, parent, index))
+        runAction(() => manuscript.moveNode(row.node.id, parent.id, index))
       }
       ListHeaderComponent={header}
       ListFooterComponent={HandleHint}

@@ -51,10 +51,7 @@ function buildNodeActions(store, sheets, runAction) {
     const parent = needsChapter
       ? manuscript.addChapter(destination.id, formatOrdinal('chapter', 1))
       : destination;
-    manuscript.moveNode(
-      manuscript.requireNode(node.id),
-      manuscript.requireNode(parent.id),
-    );
+    manuscript.moveNode(node.id, parent.id);
     store.notices.show({
       message: i18n.t('nodeActions.moved', {
         destination: formatNodeLabel(parent),

@@ -8,7 +8,7 @@ export function checkStringLength(length) {
 }
 
 /** Whether `value` is a JSONata function, whose fields are interpreter state. */
-export function isJsonataFunction(value) {
+function isJsonataFunction(value) {
   return Boolean(value?._jsonata_lambda || value?._jsonata_function);
 }
 

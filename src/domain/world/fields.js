@@ -64,7 +64,7 @@ export function convertValue(value, oldField, newField) {
 }
 
 /** Returns the base values of `entity`, then the values of each change. */
-export function listValueSets(entity) {
+function listValueSets(entity) {
   return [entity.values, ...entity.changes.map(change => change.values)];
 }
 

@@ -1,5 +1,5 @@
-export const IDLE_DELAY_MS = 1500;
-export const MAX_DELAY_MS = 15000;
+const IDLE_DELAY_MS = 1500;
+const MAX_DELAY_MS = 15000;
 
 /** Calls `save` once typing pauses, and at intervals while it does not. */
 export class Autosave {

@@ -1,6 +1,6 @@
 import {SceneSnapshots} from '../../storage/snapshots';
 
-export const SNAPSHOT_INTERVAL_MS = 10 * 60 * 1000;
+const SNAPSHOT_INTERVAL_MS = 10 * 60 * 1000;
 
 // In either direction, because the clock can be set back.
 function isWithinInterval(time, otherTime) {

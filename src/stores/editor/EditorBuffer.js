@@ -1,7 +1,6 @@
 import {redo, undo} from 'prosemirror-history';
 import {action, computed, makeObservable, observableRef} from 'mobx';
 import {serializeContent} from '../../editor/content';
-import {replaceWithText} from '../../editor/replace_content';
 import {EditorBufferComments} from './EditorBufferComments';
 import {EditorBufferFind} from './EditorBufferFind';
 import {EditorBufferFootnotes} from './EditorBufferFootnotes';
@@ -100,12 +99,6 @@ export class EditorBuffer extends EditorBufferState {
 
   clearRevealedRange() {
     this.revealedRange = null;
-  }
-
-  /** Replaces the selection with plain `text`, as one undo step. */
-  insertText(text) {
-    const {tr: transaction, selection} = this.editorState;
-    this.runCommand(replaceWithText(transaction, selection, text));
   }
 
   undo() {

@@ -120,37 +120,10 @@ export class ManuscriptStore extends ManuscriptTree {
     this.project.projectRecord.update(data => ({...data, bookIds}));
   }
 
-  moveAct(id, bookId, index) {
-    this.moveNode(
-      this.requireNode(id, 'act'),
-      this.requireNode(bookId, 'book'),
-      index,
-    );
-  }
-
-  moveChapter(id, actId, index) {
-    this.moveNode(
-      this.requireNode(id, 'chapter'),
-      this.requireNode(actId, 'act'),
-      index,
-    );
-  }
-
-  moveScene(id, chapterId, index) {
-    this.moveNode(
-      this.requireNode(id, 'scene'),
-      this.requireNode(chapterId, 'chapter'),
-      index,
-    );
-  }
-
-  assertRemovable(node) {
-    if (node.kind === 'act' && node.book.acts.length === 1) {
-      throw new AppError('lastAct');
-    }
-  }
-
-  moveNode(node, parent, index) {
+  /** Moves an act, chapter or scene into any book, act or chapter. */
+  moveNode(id, parentId, index) {
+    const node = this.requireNode(id);
+    const parent = this.requireNode(parentId, node.parent.kind);
     const isSameBook = node.book === parent.book;
     if (isSameBook) {
       updateBookData(this.project, node.book, data =>
@@ -169,6 +142,12 @@ export class ManuscriptStore extends ManuscriptTree {
     }
     if (!isSameBook || (node.kind === 'scene' && node.parent !== parent)) {
       relocateScenes(this.project, getIds(node.scenes));
+    }
+  }
+
+  assertRemovable(node) {
+    if (node.kind === 'act' && node.book.acts.length === 1) {
+      throw new AppError('lastAct');
     }
   }
 

@@ -46,11 +46,6 @@ export class PlotlineStore extends BookListStore {
     }
   }
 
-  /** Returns the plotlines of `scene`, in the order of its book. */
-  listForScene({book, plotlineIds}) {
-    return this.listForBook(book.id).filter(({id}) => plotlineIds.includes(id));
-  }
-
   countScenes({id, bookId}) {
     const scenes = this.project.manuscript.getBook(bookId)?.scenes ?? [];
     return scenes.filter(scene => scene.plotlineIds.includes(id)).length;
