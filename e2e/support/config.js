@@ -31,6 +31,8 @@ export const BASE_CONFIG = {
   outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 60_000,
   expect: {timeout: 10_000},
