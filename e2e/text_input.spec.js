@@ -1,5 +1,10 @@
 import {expect, test} from './support/base';
-import {expectDockBody, getPage, openDock} from './support/editor';
+import {
+  expectDockBody,
+  expectParagraphs,
+  getPage,
+  openDock,
+} from './support/editor';
 
 test.use({permissions: ['clipboard-read', 'clipboard-write']});
 
@@ -22,6 +27,14 @@ test('Enter splits a paragraph and Backspace joins it again', async ({
   await page.keyboard.type('\n"Dawn--"\nNoon');
   await pressKeys(page, ['Home', 'Backspace', 'Space']);
   await expectDockBody(app, 'Dusk.\n\n“Dawn—” Noon');
+});
+
+test('undo draws a deleted first paragraph again', async ({page, app}) => {
+  await openDockAtEnd({page, app}, 'Dusk.\n\nDawn.');
+  await pressKeys(page, ['Home', 'ControlOrMeta+Shift+Home', 'Backspace']);
+  await expectParagraphs(getPage(page), ['Dawn.']);
+  await page.keyboard.press('ControlOrMeta+z');
+  await expectParagraphs(getPage(page), ['Dusk.', 'Dawn.']);
 });
 
 test('Backspace removes a whole emoji', async ({page, app}) => {

@@ -53,10 +53,9 @@ export function StyledTextInput({
     return () => view.destroy();
   }, []);
 
-  const gap = separatorStyle.lineHeight;
   useLayoutEffect(
-    () => viewRef.current.update({paragraphs, getRunStyle, gap}),
-    [paragraphs, getRunStyle, gap],
+    () => viewRef.current.update({paragraphs, getRunStyle}),
+    [paragraphs, getRunStyle],
   );
   useLayoutEffect(() => showInitialSelection(), []);
 
@@ -86,6 +85,7 @@ export function StyledTextInput({
         paddingBottom: inputStyle.paddingBottom,
         paddingInline: inputStyle.paddingHorizontal,
         caretColor: selectionColor,
+        '--paragraph-gap': `${separatorStyle.lineHeight}px`,
         '--selection-color': selectionColor,
         '--placeholder-color': placeholderTextColor,
       }}

@@ -1,3 +1,4 @@
+import {findChangedRange} from './changed_range';
 import {
   BLOCK_SEPARATOR,
   formatFootnoteMarker,
@@ -51,7 +52,13 @@ function createBlock(node, precedingFootnoteCount, key = nextBlockKey++) {
   };
 }
 
-const EMPTY_LAYOUT = {text: '', blocks: [], blockOffsets: [], wordCount: 0};
+const EMPTY_LAYOUT = {
+  doc: {children: []},
+  text: '',
+  blocks: [],
+  blockOffsets: [],
+  wordCount: 0,
+};
 
 function sumField(blocks, field) {
   let total = 0;
@@ -68,21 +75,8 @@ function countFootnoteNodes(nodes) {
 }
 
 /** Returns the index range to lay out again: `blocks` up to `oldEnd`, `nodes` up to `end`. */
-function findChangedRange(blocks, nodes) {
-  let start = 0;
-  let oldEnd = blocks.length;
-  let end = nodes.length;
-  while (start < oldEnd && blocks[start].node === nodes[start]) {
-    start++;
-  }
-  while (
-    start < oldEnd &&
-    start < end &&
-    blocks[oldEnd - 1].node === nodes[end - 1]
-  ) {
-    oldEnd--;
-    end--;
-  }
+function findOutdatedRange({doc, blocks}, nodes) {
+  const {start, oldEnd, end} = findChangedRange(doc.children, nodes);
   const isRenumbered =
     end < nodes.length &&
     sumField(blocks.slice(start, oldEnd), 'footnoteCount') !==
@@ -141,7 +135,7 @@ function isJoinOf(text, parts) {
  * cheaper than allocating a long one.
  */
 export function createLayout(doc, previous = EMPTY_LAYOUT, expectedText = '') {
-  const {start, oldEnd, end} = findChangedRange(previous.blocks, doc.children);
+  const {start, oldEnd, end} = findOutdatedRange(previous, doc.children);
   const precedingBlocks = previous.blocks.slice(0, start);
   const oldBlocks = previous.blocks.slice(start, oldEnd);
   const newBlocks = createBlocks(

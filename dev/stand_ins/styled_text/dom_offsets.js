@@ -1,9 +1,5 @@
 import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
 
-function getSize(element) {
-  return element.textContent.length + BLOCK_SEPARATOR.length;
-}
-
 /** Returns the plain text that the paragraph elements of `root` show. */
 export function readText(root) {
   return [...root.children]
@@ -27,14 +23,29 @@ export function toTextRange(root, range) {
   return {start, end};
 }
 
-function toDomPoint(root, offset) {
-  let element = root.firstElementChild;
+/** Returns true if the document's selection is exactly `range`. */
+export function isRangeSelected(range) {
+  const {anchorNode, anchorOffset, focusNode, focusOffset} = getSelection();
+  return (
+    anchorNode === range.startContainer &&
+    anchorOffset === range.startOffset &&
+    focusNode === range.endContainer &&
+    focusOffset === range.endOffset
+  );
+}
+
+function toDomPoint(root, paragraphs, offset) {
+  let index = 0;
   let remaining = offset;
-  while (element.nextElementSibling && remaining >= getSize(element)) {
-    remaining -= getSize(element);
-    element = element.nextElementSibling;
+  while (
+    index < paragraphs.length - 1 &&
+    remaining >= paragraphs[index].text.length + BLOCK_SEPARATOR.length
+  ) {
+    remaining -= paragraphs[index].text.length + BLOCK_SEPARATOR.length;
+    index++;
   }
-  remaining = Math.min(remaining, element.textContent.length);
+  remaining = Math.min(remaining, paragraphs[index].text.length);
+  const element = root.children[index];
   const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     if (remaining <= walker.currentNode.length) {
@@ -45,12 +56,12 @@ function toDomPoint(root, offset) {
   return [element, 0];
 }
 
-/** Converts `{start, end}` text offsets to a DOM range inside `root`. */
-export function toDomRange(root, {start, end}) {
+/** Converts `{start, end}` text offsets to a DOM range in `root`, which shows `paragraphs`. */
+export function toDomRange(root, paragraphs, {start, end}) {
   const range = new Range();
-  range.setStart(...toDomPoint(root, start));
+  range.setStart(...toDomPoint(root, paragraphs, start));
   if (end > start) {
-    range.setEnd(...toDomPoint(root, end));
+    range.setEnd(...toDomPoint(root, paragraphs, end));
   }
   return range;
 }

@@ -1,3 +1,4 @@
+import {findChangedRange} from '../../../src/editor/changed_range';
 import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
 import {findTextEdit} from '../../../src/editor/text_edits';
 
@@ -16,7 +17,7 @@ export function toCss(style) {
   };
 }
 
-function fillElement({element, paragraph, isLast, getRunStyle, gap}) {
+function fillElement(element, paragraph, getRunStyle) {
   const spans = paragraph.runs.map(run => {
     const span = document.createElement('span');
     Object.assign(span.style, toCss(getRunStyle(paragraph.style, run.styles)));
@@ -25,80 +26,76 @@ function fillElement({element, paragraph, isLast, getRunStyle, gap}) {
   });
   element.removeAttribute('style');
   Object.assign(element.style, toCss(getRunStyle(paragraph.style, [])));
-  element.style.margin = `0 0 ${isLast ? 0 : gap}px`;
   element.replaceChildren(...spans);
   if (/(?:^|\n)$/.test(paragraph.text)) {
     element.append(document.createElement('br'));
   }
 }
 
-/** Returns true if two entries differ in the text of their runs alone. */
-function hasSameShape(previous, entry) {
-  const describeShape = ({paragraph: {style, runs, text}}) =>
-    JSON.stringify([style, runs.map(run => run.styles), text.endsWith('\n')]);
+/** Returns true if two paragraphs differ in the text of their runs alone. */
+function hasSameShape(previous, paragraph) {
   return (
-    ['isLast', 'getRunStyle', 'gap'].every(
-      key => previous[key] === entry[key],
-    ) && describeShape(previous) === describeShape(entry)
+    previous.style === paragraph.style &&
+    previous.text.endsWith('\n') === paragraph.text.endsWith('\n') &&
+    previous.runs.length === paragraph.runs.length &&
+    previous.runs.every(
+      (run, index) => run.styles.join() === paragraph.runs[index].styles.join(),
+    )
   );
 }
 
 /** Edits text nodes in place, which lets the browser reuse most of the layout. */
-function updateText({element, paragraph}) {
+function updateText(element, previous, paragraph) {
   paragraph.runs.forEach((run, index) => {
-    const textNode = element.children[index].firstChild;
-    if (textNode.data !== run.text) {
-      const {start, end, text} = findTextEdit(textNode.data, run.text);
-      textNode.replaceData(start, end - start, text);
+    const previousText = previous.runs[index].text;
+    if (previousText !== run.text) {
+      const {start, end, text} = findTextEdit(previousText, run.text);
+      element.children[index].firstChild.replaceData(start, end - start, text);
     }
   });
 }
 
-/** Makes `nodes` the children of `root`, without moving those that are in order. */
-function setChildren(root, nodes) {
-  const nodeSet = new Set(nodes);
-  [...root.childNodes]
-    .filter(child => !nodeSet.has(child))
-    .forEach(child => child.remove());
-  let nextSibling = root.firstChild;
-  for (const node of nodes) {
-    if (node === nextSibling) {
-      nextSibling = node.nextSibling;
-    } else {
-      root.insertBefore(node, nextSibling);
-    }
+function insertElement(root, index) {
+  const element = document.createElement('p');
+  if (root.children.length === 0) {
+    root.append(element);
+  } else if (index === 0) {
+    root.prepend(element, BLOCK_SEPARATOR);
+  } else {
+    root.children[index - 1].after(BLOCK_SEPARATOR, element);
   }
+  return element;
+}
+
+function removeElement(element) {
+  const separator = element.previousSibling ?? element.nextSibling;
+  separator.remove();
+  element.remove();
 }
 
 /**
  * Makes `root` show `paragraphs`, one element each. The invisible separators
- * between them make its textContent equal the plain text. `drawn` is the Map that
- * the previous call returned; unchanged paragraphs are not touched.
+ * between them make its textContent equal the plain text. `drawn` is the content
+ * of the previous call, or null to draw everything again.
  */
-export function drawParagraphs(root, drawn, {paragraphs, getRunStyle, gap}) {
-  const nextDrawn = new Map();
-  const nodes = paragraphs.flatMap((paragraph, index) => {
-    const previous = drawn.get(paragraph.key);
-    const entry = {
-      element: previous?.element ?? document.createElement('p'),
-      separator:
-        previous?.separator ?? document.createTextNode(BLOCK_SEPARATOR),
-      isLast: index === paragraphs.length - 1,
-      paragraph,
-      getRunStyle,
-      gap,
-    };
-    if (
-      !previous ||
-      Object.keys(entry).some(key => entry[key] !== previous[key])
-    ) {
-      const redraw =
-        previous && hasSameShape(previous, entry) ? updateText : fillElement;
-      redraw(entry);
+export function drawParagraphs(root, drawn, {paragraphs, getRunStyle}) {
+  const isReusable = drawn?.getRunStyle === getRunStyle;
+  if (!isReusable) {
+    root.replaceChildren();
+  }
+  const oldParagraphs = isReusable ? drawn.paragraphs : [];
+  const {start, oldEnd, end} = findChangedRange(oldParagraphs, paragraphs);
+  for (let index = oldEnd - 1; index >= end; index--) {
+    removeElement(root.children[index]);
+  }
+  for (let index = start; index < end; index++) {
+    const paragraph = paragraphs[index];
+    if (index >= oldEnd) {
+      fillElement(insertElement(root, index), paragraph, getRunStyle);
+    } else if (hasSameShape(oldParagraphs[index], paragraph)) {
+      updateText(root.children[index], oldParagraphs[index], paragraph);
+    } else {
+      fillElement(root.children[index], paragraph, getRunStyle);
     }
-    nextDrawn.set(paragraph.key, entry);
-    return entry.isLast ? [entry.element] : [entry.element, entry.separator];
-  });
-  setChildren(root, nodes);
-  return nextDrawn;
+  }
 }

@@ -9,8 +9,15 @@
   scrollbar-width: none;
 }
 
+/* Containment lets the browser reuse the paint of unchanged paragraphs. */
 .styled-text p {
+  contain: layout;
+  margin: 0;
   white-space: pre-wrap;
+}
+
+.styled-text p + p {
+  margin-top: var(--paragraph-gap);
 }
 
 .styled-text ::selection {

@@ -1,5 +1,11 @@
 import {BLOCK_SEPARATOR} from '../../../src/editor/display_text';
-import {readText, scrollToRange, toDomRange, toTextRange} from './dom_offsets';
+import {
+  isRangeSelected,
+  readText,
+  scrollToRange,
+  toDomRange,
+  toTextRange,
+} from './dom_offsets';
 import {drawParagraphs} from './draw_paragraphs';
 
 const LINE_BREAK_INPUT_TYPES = ['insertParagraph', 'insertLineBreak'];
@@ -13,7 +19,10 @@ export class TextView {
   text = '';
   selection = {start: 0, end: 0};
   content = null;
-  drawn = new Map();
+  /** The content that the DOM shows, or null once the browser has edited it. */
+  drawn = null;
+  /** The DOM range that shows `selection`, or null if it must be read again. */
+  shownRange = null;
   /** Whether the DOM shows `text`, so that its selection can be read. */
   isDrawn = false;
   isComposing = false;
@@ -85,7 +94,8 @@ export class TextView {
       end: shift(this.selection.end),
     };
     this.text = text;
-    this.drawn = drawParagraphs(this.root, this.drawn, content);
+    drawParagraphs(this.root, this.drawn, content);
+    this.drawn = content;
     this.isDrawn = true;
     if (this.isFocused()) {
       this.showSelection();
@@ -93,9 +103,14 @@ export class TextView {
   }
 
   showSelection() {
-    const range = toDomRange(this.root, this.selection);
+    this.shownRange = null;
+    if (this.isComposing) {
+      return;
+    }
+    const range = toDomRange(this.root, this.drawn.paragraphs, this.selection);
     // Selecting inside an editable element would also focus it.
-    if (this.isFocused() && !this.isComposing) {
+    if (this.isFocused()) {
+      this.shownRange = new StaticRange(range);
       getSelection().setBaseAndExtent(
         range.startContainer,
         range.startOffset,
@@ -114,6 +129,11 @@ export class TextView {
   }
 
   readSelection() {
+    // Converting a DOM range walks all the text before it.
+    if (this.shownRange && isRangeSelected(this.shownRange)) {
+      return;
+    }
+    this.shownRange = null;
     const selection = this.getDomSelection();
     const {start, end} = this.selection;
     if (
@@ -191,7 +211,7 @@ export class TextView {
 
   endComposition() {
     this.isComposing = false;
-    this.drawn = new Map();
+    this.drawn = null;
     this.update(this.content);
   }
 
