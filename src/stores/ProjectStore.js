@@ -1,4 +1,10 @@
-import {action, computed, makeObservable, observableRef} from 'mobx';
+import {
+  action,
+  computed,
+  computedStruct,
+  makeObservable,
+  observableRef,
+} from 'mobx';
 import {parse} from 'valibot';
 import {parseName} from '../domain/names';
 import {i18n} from '../locales';
@@ -87,7 +93,7 @@ export class ProjectStore {
       saveError: observableRef,
       selectedBookId: observableRef,
       summary: computed,
-      warnings: computed,
+      warnings: computedStruct,
       selectBook: action,
       setAvailable: action,
       setLoaded: action,
