@@ -135,6 +135,8 @@ describe('a file that cannot be removed or moved', () => {
     failCalls(projectFs, 'remove', /^Deleted projects/);
     jest.useFakeTimers({now: Date.now() + 31 * DAY_MS});
     await store.library.refresh();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await store.library.refresh();
     expect(store.library.status).toBe('ready');
   });
 });

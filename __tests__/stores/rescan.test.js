@@ -221,6 +221,8 @@ describe('missing files', () => {
     const {store, project, sceneId} = await removeMiddleScene();
     jest.useFakeTimers({now: Date.now() + dayCount * DAY_MS});
     await store.rescan();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await store.rescan();
     expect(await readSnapshots(project, sceneId)).toHaveLength(snapshotCount);
   });
 

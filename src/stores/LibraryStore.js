@@ -122,6 +122,7 @@ export class LibraryStore {
   }
 
   async load() {
+    await this.root.retentionClock.recordReading();
     const rootPaths = await listProjectPaths(this.projectFs);
     await Promise.all(
       rootPaths.map(path =>
@@ -203,12 +204,13 @@ export class LibraryStore {
   }
 
   async loadDeletedProjects() {
+    const {retentionClock} = this.root;
     const projects = [];
     for (const project of await listDeletedProjects(this.projectFs)) {
       const expiresAt = getExpiryTime(project.deletedAt);
-      if (expiresAt <= Date.now()) {
+      if (retentionClock.canPurge(expiresAt)) {
         await this.projectFs.remove(project.rootPath).catch(ignoreFileError);
-      } else {
+      } else if (!retentionClock.isExpired(expiresAt)) {
         projects.push({...project, expiresAt});
       }
     }

@@ -10,6 +10,7 @@ import {LibraryStore} from './LibraryStore';
 import {NoticeStore} from './NoticeStore';
 import {ProjectStore} from './ProjectStore';
 import {describeRescan} from './rescan_summary';
+import {RetentionClock} from './RetentionClock';
 import {SettingsStore} from './SettingsStore';
 import {TransferStore} from './transfer/TransferStore';
 
@@ -41,6 +42,7 @@ class RootStore {
     });
     this.notices = new NoticeStore();
     this.settings = new SettingsStore(this);
+    this.retentionClock = new RetentionClock(services.settingsStorage);
     this.library = new LibraryStore(this);
     this.lastEdit = new LastEditStore(this);
     this.transfer = new TransferStore(this);

@@ -54,8 +54,9 @@ export class TrashStore {
     });
   }
 
-  /** Newest first. */
+  /** The items that have not expired, newest first. */
   get items() {
+    const {retentionClock} = this.project.root;
     return this.records.values
       .map(({id, kind, title, location, isMissing, scenes, deletedAt}) => ({
         id,
@@ -67,6 +68,7 @@ export class TrashStore {
         deletedAt: Date.parse(deletedAt),
         expiresAt: getExpiryTime(Date.parse(deletedAt)),
       }))
+      .filter(({expiresAt}) => !retentionClock.isExpired(expiresAt))
       .sort((left, right) => right.deletedAt - left.deletedAt);
   }
 
@@ -130,8 +132,9 @@ export class TrashStore {
   }
 
   async purgeExpiredItems() {
-    for (const {id, expiresAt} of this.items) {
-      if (expiresAt <= Date.now()) {
+    const {retentionClock} = this.project.root;
+    for (const {id, deletedAt} of this.records.values) {
+      if (retentionClock.canPurge(getExpiryTime(Date.parse(deletedAt)))) {
         await this.purgeItem(id);
       }
     }
