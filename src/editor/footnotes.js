@@ -1,3 +1,4 @@
+import {normalizeFootnoteText} from './markdown/parse_body';
 import {schema} from './schema';
 
 /** Returns the footnote nodes of `doc` as `{node, position}` in reading order. */
@@ -50,4 +51,32 @@ export function listFootnotes({blocks, blockOffsets}) {
     }
   }
   return footnotes;
+}
+
+/**
+ * Gives each footnote in `textById`, a Map, its new text: at all of its markers,
+ * or in the document's attributes if it has none. No position moves.
+ */
+export function setFootnoteTexts(transaction, textById) {
+  const {doc} = transaction;
+  const getText = (id, oldText) =>
+    textById.has(id) ? normalizeFootnoteText(textById.get(id)) : oldText;
+
+  for (const {node, position} of findFootnoteNodes(doc)) {
+    const text = getText(node.attrs.label, node.attrs.text);
+    if (text !== node.attrs.text) {
+      transaction.setNodeAttribute(position, 'text', text);
+    }
+  }
+  const {unreferencedFootnotes} = doc.attrs;
+  if (unreferencedFootnotes.some(({id, text}) => getText(id, text) !== text)) {
+    transaction.setDocAttribute(
+      'unreferencedFootnotes',
+      unreferencedFootnotes.map(({id, text}) => ({
+        id,
+        text: getText(id, text),
+      })),
+    );
+  }
+  return transaction;
 }

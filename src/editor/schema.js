@@ -12,8 +12,12 @@ export const MARK_NAMES = ['bold', 'italic', 'underline'];
  */
 export const schema = new Schema({
   nodes: {
-    // Comment records are document attributes so that undo covers them.
-    doc: {content: 'block+', attrs: {comments: {default: []}}},
+    // Comment records, and the `{id, text}` of footnotes that no marker cites,
+    // are document attributes so that undo covers them.
+    doc: {
+      content: 'block+',
+      attrs: {comments: {default: []}, unreferencedFootnotes: {default: []}},
+    },
     block: {
       content: 'inline*',
       attrs: {

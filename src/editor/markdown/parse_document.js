@@ -68,16 +68,18 @@ export function parseDocument(markdown, defaultLineEnding = '\n') {
   });
   const referencedLabels =
     definitions.size > 0 ? findReferencedLabels(blocks) : new Set();
+  const unreferencedFootnotes = [...definitions]
+    .filter(([label]) => !referencedLabels.has(label))
+    .map(([id, {text}]) => ({id, text}));
   return {
     doc: schema.nodes.doc.create(
-      null,
+      {unreferencedFootnotes},
       nodes.length > 0 ? nodes : schema.nodes.block.create(),
     ),
     source: {
       markdown,
       blocks,
       definitions,
-      referencedLabels,
       reservedLabels: findReservedLabels(markdown, referencedLabels),
       lineEnding: /\r\n|\n|\r/.exec(markdown)?.[0] ?? defaultLineEnding,
     },

@@ -65,7 +65,9 @@ function createBlockChunk(node, source) {
 }
 
 function collectFootnoteTexts(doc) {
-  const textByLabel = new Map();
+  const textByLabel = new Map(
+    doc.attrs.unreferencedFootnotes.map(({id, text}) => [id, text]),
+  );
   for (const node of doc.children) {
     for (const child of node.children) {
       if (child.type === schema.nodes.footnote) {
@@ -88,10 +90,8 @@ function createDefinitionChunks(doc, source) {
       return;
     }
     const text = textByLabel.get(block.label);
-    const isInUse =
-      source.referencedLabels.has(block.label) &&
-      source.definitions.get(block.label) === block;
-    if (!isInUse || text === block.text) {
+    const isDuplicate = source.definitions.get(block.label) !== block;
+    if (isDuplicate || text === block.text) {
       chunks.push(createOriginalChunk(index, source));
     } else if (text !== undefined) {
       const markdown = writeDefinition(block.label, text);

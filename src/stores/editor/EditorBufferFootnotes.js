@@ -3,6 +3,7 @@ import {
   createLabelAllocator,
   findFootnoteNodes,
   listFootnotes,
+  setFootnoteTexts,
 } from '../../editor/footnotes';
 import {normalizeFootnoteText} from '../../editor/markdown/parse_body';
 import {replaceWithBlocks} from '../../editor/replace_content';
@@ -29,10 +30,7 @@ export class EditorBufferFootnotes {
 
   /** `[{id, text}]` for the definitions in the file that no marker cites. */
   get unreferencedItems() {
-    const {definitions, referencedLabels} = this.buffer.source;
-    return [...definitions]
-      .filter(([label]) => !referencedLabels.has(label))
-      .map(([id, {text}]) => ({id, text}));
+    return this.buffer.layout.doc.attrs.unreferencedFootnotes;
   }
 
   /** The item whose marker touches the caret, or null. */
@@ -71,27 +69,20 @@ export class EditorBufferFootnotes {
   /** Replaces the text of a footnote. */
   update(id, text) {
     const transaction = this.buffer.editorState.tr;
-    const normalizedText = normalizeFootnoteText(text);
-    for (const {node, position} of this.findMarkers(id)) {
-      if (node.attrs.text !== normalizedText) {
-        transaction.setNodeAttribute(position, 'text', normalizedText);
-      }
-    }
-    this.buffer.runCommand(transaction);
+    this.buffer.runCommand(
+      setFootnoteTexts(transaction, new Map([[id, text]])),
+    );
   }
 
   /** Deletes a footnote and its marker. */
   remove(id) {
     const transaction = this.buffer.editorState.tr;
-    for (const {position} of this.findMarkers(id).reverse()) {
+    const markers = findFootnoteNodes(transaction.doc).filter(
+      ({node}) => node.attrs.label === id,
+    );
+    for (const {position} of markers.reverse()) {
       transaction.delete(position, position + 1);
     }
     this.buffer.runCommand(transaction);
-  }
-
-  findMarkers(id) {
-    return findFootnoteNodes(this.buffer.editorState.doc).filter(
-      ({node}) => node.attrs.label === id,
-    );
   }
 }
