@@ -1,11 +1,4 @@
-import {getStyledTexts, openEditor} from './support/editor_driver';
-
-function openSearch(markdown, query) {
-  const editor = openEditor(markdown);
-  editor.moveCaret(0);
-  editor.buffer.find.setQuery(query);
-  return {...editor, find: editor.buffer.find};
-}
+import {getStyledTexts, openEditor, openSearch} from './support/editor_driver';
 
 test('matching ignores case and the shape of quotes', () => {
   const {buffer} = openSearch("İ It’s late.\n\nSo it's dark.", "it's");

@@ -65,6 +65,14 @@ export function openEditor(markdown = '', options = {}) {
   };
 }
 
+/** Opens a buffer and searches it for `query` from its start. */
+export function openSearch(markdown, query) {
+  const editor = openEditor(markdown);
+  editor.moveCaret(0);
+  editor.buffer.find.setQuery(query);
+  return {...editor, find: editor.buffer.find};
+}
+
 /** Returns the text of every run of `buffer` that has the style `name`. */
 export function getStyledTexts(buffer, name) {
   return buffer.paragraphs

@@ -12,6 +12,7 @@ import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {ThemedTextInput} from '../forms/themed_text_input';
 import {useStore} from '../store_context';
+import {AnnotationExcerpt} from '../text/annotation_excerpt';
 import {useDismissHandler} from '../use_dismiss_handler';
 import {BottomBar} from './bottom_bar';
 
@@ -49,9 +50,7 @@ export const FindBar = observer(function FindBar({buffer, isWide, onClose}) {
 
   useDismissHandler(onClose);
   useEffect(() => {
-    const {start, end} = buffer.selection;
-    const selectedText = buffer.text.slice(start, end);
-    buffer.find.setQuery(selectedText.includes('\n') ? '' : selectedText);
+    buffer.find.setQueryFromSelection();
     return () => buffer.find.setQuery('');
   }, [buffer]);
 
@@ -73,56 +72,63 @@ export const FindBar = observer(function FindBar({buffer, isWide, onClose}) {
     />
   );
   return (
-    <BottomBar style={[styles.bar, isWide && styles.wideBar]}>
-      <View style={rowStyle}>
-        <Field
-          role="searchbox"
-          label={t('editor.find.query')}
-          detail={find.query !== '' && position}
-          value={find.query}
-          autoFocus
-          enterKeyHint="search"
-          onChangeText={query => find.setQuery(query)}
-          onSubmitEditing={() => find.selectNext()}
-        />
-        <IconButton
-          icon={ChevronUp}
-          label={t('editor.find.previous')}
-          isDisabled={hasNoMatches}
-          onPress={() => find.selectPrevious()}
-        />
-        <IconButton
-          icon={ChevronDown}
-          label={t('editor.find.next')}
-          isDisabled={hasNoMatches}
-          onPress={() => find.selectNext()}
-        />
-        {!isWide && closeButton}
-      </View>
-      <View style={rowStyle}>
-        <Field
-          label={t('editor.find.replacement')}
-          value={replacement}
-          onChangeText={setReplacement}
-          onSubmitEditing={() => find.replaceCurrent(replacement)}
-        />
-        <Button
-          variant="plain"
-          isCompact
-          label={t('editor.find.replace')}
-          isDisabled={hasNoMatches}
-          onPress={() => find.replaceCurrent(replacement)}
-          style={styles.replaceButton}
-        />
-        <Button
-          variant="plain"
-          isCompact
-          label={t('editor.find.all')}
-          accessibilityLabel={t('editor.find.replaceAll')}
-          isDisabled={hasNoMatches}
-          onPress={replaceAll}
-        />
-        {isWide && closeButton}
+    <BottomBar style={styles.bar}>
+      {find.currentMatch?.annotation && (
+        <View aria-live="polite" style={styles.footnote}>
+          <AnnotationExcerpt match={find.currentMatch} isSingleLine={isWide} />
+        </View>
+      )}
+      <View style={[styles.controls, isWide && styles.wideControls]}>
+        <View style={rowStyle}>
+          <Field
+            role="searchbox"
+            label={t('editor.find.query')}
+            detail={find.query !== '' && position}
+            value={find.query}
+            autoFocus
+            enterKeyHint="search"
+            onChangeText={query => find.setQuery(query)}
+            onSubmitEditing={() => find.selectNext()}
+          />
+          <IconButton
+            icon={ChevronUp}
+            label={t('editor.find.previous')}
+            isDisabled={hasNoMatches}
+            onPress={() => find.selectPrevious()}
+          />
+          <IconButton
+            icon={ChevronDown}
+            label={t('editor.find.next')}
+            isDisabled={hasNoMatches}
+            onPress={() => find.selectNext()}
+          />
+          {!isWide && closeButton}
+        </View>
+        <View style={rowStyle}>
+          <Field
+            label={t('editor.find.replacement')}
+            value={replacement}
+            onChangeText={setReplacement}
+            onSubmitEditing={() => find.replaceCurrent(replacement)}
+          />
+          <Button
+            variant="plain"
+            isCompact
+            label={t('editor.find.replace')}
+            isDisabled={hasNoMatches}
+            onPress={() => find.replaceCurrent(replacement)}
+            style={styles.replaceButton}
+          />
+          <Button
+            variant="plain"
+            isCompact
+            label={t('editor.find.all')}
+            accessibilityLabel={t('editor.find.replaceAll')}
+            isDisabled={hasNoMatches}
+            onPress={replaceAll}
+          />
+          {isWide && closeButton}
+        </View>
       </View>
     </BottomBar>
   );
@@ -135,7 +141,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: SPACING.xs,
     gap: SPACING.xs,
   },
-  wideBar: {flexDirection: 'row'},
+  footnote: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs},
+  controls: {gap: SPACING.xs},
+  wideControls: {flexDirection: 'row'},
   row: {flexDirection: 'row', alignItems: 'center'},
   half: {flex: 1},
   field: {

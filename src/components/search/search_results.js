@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {getPageRange} from '../../editor/text_search';
 import {SIZES, SPACING} from '../../theme';
 import {CardSegment} from '../cells/card';
 import {Row} from '../cells/row';
@@ -13,11 +14,12 @@ import {ScreenList} from '../layout/screen_content';
 import {formatSceneLocation} from '../manuscript/node_labels';
 import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
+import {AnnotationExcerpt} from '../text/annotation_excerpt';
 import {MatchExcerpt} from '../text/match_excerpt';
 import {createSearchRows} from './search_rows';
 
 function openMatch(sceneId, match) {
-  navigateTo('Editor', {sceneId, selection: match});
+  navigateTo('Editor', {sceneId, selection: getPageRange(match)});
 }
 
 const SceneRow = observer(function SceneRow({sceneId, matches}) {
@@ -39,7 +41,11 @@ function MatchRow({sceneId, text, match}) {
       feedback="fill"
       style={styles.excerpt}
       onPress={() => openMatch(sceneId, match)}>
-      <MatchExcerpt text={text} match={match} />
+      {match.annotation ? (
+        <AnnotationExcerpt match={match} />
+      ) : (
+        <MatchExcerpt text={text} match={match} />
+      )}
     </Touchable>
   );
 }

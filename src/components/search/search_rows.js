@@ -13,9 +13,9 @@ export function createSearchRows(results, expandedIds) {
       : matches;
     const rows = [
       {type: 'scene', key: id, sceneId: id, matches},
-      ...shownMatches.map(match => ({
+      ...shownMatches.map((match, index) => ({
         type: 'match',
-        key: `${id}:${match.start}`,
+        key: `${id}:${index}`,
         sceneId: id,
         text,
         match,

@@ -4,12 +4,12 @@ import {createExcerpt} from '../../editor/text_search';
 import {createThemedStyles, FONTS} from '../../theme';
 import {AppText} from '../app_text';
 
-/** Two lines of `text` around the highlighted range `match`. */
-export function MatchExcerpt({text, match}) {
+/** Up to `lineCount` lines of `text` around the highlighted range `match`. */
+export function MatchExcerpt({text, match, lineCount = 2}) {
   const styles = useStyles();
   const excerpt = createExcerpt(text, match);
   return (
-    <AppText variant="excerpt" numberOfLines={2}>
+    <AppText variant="excerpt" numberOfLines={lineCount}>
       {excerpt.before}
       <Text style={styles.match}>{excerpt.match}</Text>
       {excerpt.after}

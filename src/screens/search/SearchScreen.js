@@ -28,22 +28,25 @@ const ProjectSearch = observer(function ProjectSearch({initialQuery}) {
   const [progress, setProgress] = useState(null);
   const [searchTexts] = useState(createTextSearch);
   // Coming back from an excerpt reloads the texts, which may have been edited.
+  // So does `isLoaded`, since comments load after the project opens.
   const {
-    value: texts,
+    value: scenes,
     error,
     retry,
   } = useAsyncValue(
     useCallback(
-      () => project.texts.loadTexts({onProgress: setProgress}),
+      () => project.texts.loadAnnotatedTexts({onProgress: setProgress}),
       [project],
     ),
-    `${useIsFocused()}:${project.manuscript.wordCount}`,
+    `${useIsFocused()}:${project.isLoaded}:${project.manuscript.wordCount}`,
   );
   const searchedQuery = useDeferredValue(query).trim();
   const results = useMemo(
     () =>
-      texts && searchedQuery !== '' ? searchTexts(texts, searchedQuery) : [],
-    [searchTexts, searchedQuery, texts],
+      scenes && searchedQuery !== ''
+        ? searchTexts(scenes.texts, searchedQuery, scenes.annotationsById)
+        : [],
+    [searchTexts, searchedQuery, scenes],
   );
 
   function renderContent() {
@@ -65,7 +68,7 @@ const ProjectSearch = observer(function ProjectSearch({initialQuery}) {
         />
       );
     }
-    if (!texts) {
+    if (!scenes) {
       return <LoadingState label={t('search.reading')} progress={progress} />;
     }
     if (results.length === 0) {
@@ -92,7 +95,7 @@ const ProjectSearch = observer(function ProjectSearch({initialQuery}) {
   return <Screen header={<Header leading={field} />}>{renderContent()}</Screen>;
 });
 
-/** Route `Search {query}`: finds text in every scene of every book. */
+/** Route `Search {query}`: finds text in all scenes, with their footnotes and comments. */
 export function SearchScreen({route}) {
   const {t} = useTranslation();
   const query = route.params?.query ?? '';

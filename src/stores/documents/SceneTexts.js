@@ -1,12 +1,17 @@
 import {AppError} from '../../domain/app_error';
-import {extractPlainText} from '../../editor/plain_text';
+import {
+  extractTextAndFootnotes,
+  listAnnotations,
+  listFootnoteAnnotations,
+} from '../../editor/annotations';
+import {readComments} from '../../editor/comments';
 import {catchNotFound} from '../../storage/file_error';
 import {readSceneFile} from '../../storage/scene_entry';
 import {processInBatches} from '../../utils/batches';
 
 /** The text of all scenes, for search, mentions, extensions and export. */
 export class SceneTexts {
-  /** Scene id → `{hash, text}`. */
+  /** Scene id → `{hash, text, footnotes}`. */
   cachedTexts = new Map();
 
   constructor(project) {
@@ -39,6 +44,19 @@ export class SceneTexts {
     );
   }
 
+  /**
+   * Resolves to `{texts, annotationsById}`: the result of `loadTexts`, and a Map
+   * from scene id to its footnotes and unresolved comments.
+   */
+  async loadAnnotatedTexts(options) {
+    const texts = await this.loadTexts(options);
+    const annotationsById = new Map();
+    texts.forEach((text, id) =>
+      annotationsById.set(id, this.listSceneAnnotations(id, text)),
+    );
+    return {texts, annotationsById};
+  }
+
   /** Resolves to a scene's Markdown with unsaved edits. Rejects if it cannot be read. */
   async readBody(sceneId) {
     const {manuscript, documents, sceneReader, queue} = this.project;
@@ -53,6 +71,20 @@ export class SceneTexts {
       throw new AppError('sceneFileMissing', {title});
     }
     return body;
+  }
+
+  listSceneAnnotations(sceneId, text) {
+    const {documents, comments} = this.project;
+    const layout = documents.sceneDocuments.get(sceneId)?.buffer.layout;
+    if (layout) {
+      const records = readComments(layout).map(({record}) => record);
+      return listAnnotations(text, listFootnoteAnnotations(layout), records);
+    }
+    return listAnnotations(
+      text,
+      this.cachedTexts.get(sceneId)?.footnotes ?? [],
+      comments.get(sceneId)?.comments ?? [],
+    );
   }
 
   isCached(scene) {
@@ -72,7 +104,7 @@ export class SceneTexts {
     const body = sceneFiles.unsavedBodies.get(scene.id) ?? file?.body;
     this.cachedTexts.set(scene.id, {
       hash: body === undefined ? null : hash,
-      text: extractPlainText(body ?? ''),
+      ...extractTextAndFootnotes(body ?? ''),
     });
   }
 }

@@ -1,62 +1,125 @@
-import {action, computed, makeObservable, observable} from 'mobx';
+import {
+  action,
+  compareStructural,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+} from 'mobx';
+import {listFootnoteAnnotations} from '../../editor/annotations';
 import {memoizeByIdentity} from '../../editor/memoize';
-import {replaceWithText} from '../../editor/replace_content';
-import {toPositionRange} from '../../editor/text_offsets';
-import {findMatches, foldText} from '../../editor/text_search';
+import {replaceMatches} from '../../editor/replace_matches';
+import {schema} from '../../editor/schema';
+import {
+  addAnnotationMatches,
+  findAnnotationMatches,
+  findMatches,
+  foldText,
+  getPageRange,
+} from '../../editor/text_search';
 
 const foldBlock = memoizeByIdentity(block =>
   block.style === 'sceneBreak' ? '' : foldText(block.text),
 );
 
+/** Returns true if `match` is not behind `cursor`, a `footnoteCursor`. */
+function isFromCursorOn({start, end, annotation}, cursor) {
+  if (!annotation) {
+    return start >= cursor.selection.end;
+  }
+  return annotation.index === cursor.footnoteIndex
+    ? end > cursor.offset
+    : annotation.index > cursor.footnoteIndex;
+}
+
 /**
- * Find and replace in a buffer: `buffer.find`. Matching ignores letter case and
- * the shape of quotes. Matches are highlighted while `query` is not empty.
+ * Find and replace in a buffer and its footnotes: `buffer.find`. Matching ignores
+ * letter case and the shape of quotes. Matches are highlighted while `query` is
+ * not empty.
  */
 export class EditorBufferFind {
   query = '';
+  /**
+   * `{footnoteIndex, offset, selection}`, or null: a position in a footnote's
+   * text, which no selection can express. It applies while the buffer has `selection`.
+   */
+  footnoteCursor = null;
 
   constructor(buffer) {
     this.buffer = buffer;
     makeObservable(this, {
       query: observable,
+      footnoteCursor: observableRef,
       matches: computed,
       currentIndex: computed,
       setQuery: action,
       replaceCurrent: action,
+      selectMatch: action,
     });
   }
 
-  /** The ranges that match `query`, in reading order. */
+  /**
+   * The matches of `query` in reading order: a range of the buffer's text, or
+   * `{start, end, annotation}` in the text of a footnote.
+   */
   get matches() {
     if (this.query === '') {
       return [];
     }
-    const {blocks, blockOffsets} = this.buffer.layout;
+    const {layout} = this.buffer;
+    const {blocks, blockOffsets} = layout;
     const foldedQuery = foldText(this.query);
-    return blocks.flatMap((block, index) =>
+    const pageMatches = blocks.flatMap((block, index) =>
       findMatches(foldBlock(block), foldedQuery).map(({start, end}) => ({
         start: blockOffsets[index] + start,
         end: blockOffsets[index] + end,
       })),
     );
+    const footnotes = listFootnoteAnnotations(layout);
+    return addAnnotationMatches(pageMatches, footnotes, foldedQuery);
   }
 
   /** The index of the first match from the selection on, or -1 without matches. */
   get currentIndex() {
-    if (this.matches.length === 0) {
+    const {matches, footnoteCursor} = this;
+    if (matches.length === 0) {
       return -1;
     }
-    const {start} = this.buffer.selection;
-    return Math.max(
-      0,
-      this.matches.findIndex(match => match.end > start),
+    const {selection} = this.buffer;
+    const isInFootnote = compareStructural(
+      footnoteCursor?.selection,
+      selection,
     );
+    const index = matches.findIndex(match =>
+      isInFootnote
+        ? isFromCursorOn(match, footnoteCursor)
+        : (getPageRange(match)?.end ?? Infinity) > selection.start,
+    );
+    return Math.max(0, index);
+  }
+
+  /** The match at `currentIndex`, or null. */
+  get currentMatch() {
+    return this.matches[this.currentIndex] ?? null;
   }
 
   /** Sets the query and selects the current match. Pass '' to end the search. */
   setQuery(query) {
     this.query = query;
+    if (query === '') {
+      this.footnoteCursor = null;
+    }
     this.selectMatch(0);
+  }
+
+  /** Searches for the selected text, unless it spans lines or is a footnote marker. */
+  setQueryFromSelection() {
+    const {text, selection, footnotes} = this.buffer;
+    const selectedText = text.slice(selection.start, selection.end);
+    const isMarker = footnotes.items.some(
+      ({start, end}) => start === selection.start && end === selection.end,
+    );
+    this.setQuery(isMarker || selectedText.includes('\n') ? '' : selectedText);
   }
 
   selectNext() {
@@ -69,11 +132,19 @@ export class EditorBufferFind {
 
   /** Replaces the current match and selects the following one. */
   replaceCurrent(replacement) {
-    const match = this.matches[this.currentIndex];
-    if (match) {
-      this.buffer.runCommand(this.createReplacement([match], replacement));
-      this.selectMatch(0);
+    const match = this.currentMatch;
+    if (!match) {
+      return;
     }
+    this.buffer.runCommand(this.createReplacement([match], replacement));
+    if (match.annotation) {
+      // Counted from the end, since the new text may have been trimmed at its start.
+      const {index, text} = match.annotation;
+      const footnote = listFootnoteAnnotations(this.buffer.layout)[index];
+      const remainingLength = text.length - match.end;
+      this.moveIntoFootnote(footnote, footnote.text.length - remainingLength);
+    }
+    this.selectMatch(0);
   }
 
   /** Replaces every match as one undo step and returns their number. */
@@ -85,26 +156,51 @@ export class EditorBufferFind {
     return matches.length;
   }
 
+  /** Returns the ranges to highlight in `block`: matches, and markers of matching footnotes. */
   getBlockMatches(block) {
-    return this.query === ''
-      ? []
-      : findMatches(foldBlock(block), foldText(this.query));
+    if (this.query === '') {
+      return [];
+    }
+    const foldedQuery = foldText(this.query);
+    const markers = block.segments
+      .filter(
+        ({node}) =>
+          node.type === schema.nodes.footnote &&
+          findAnnotationMatches(node.attrs, foldedQuery).length > 0,
+      )
+      .map(({start, text}) => ({start, end: start + text.length}));
+    return [...findMatches(foldBlock(block), foldedQuery), ...markers];
   }
 
   selectMatch(indexOffset) {
     const {matches, currentIndex} = this;
-    if (matches.length > 0) {
-      const index = currentIndex + indexOffset + matches.length;
-      this.buffer.select(matches[index % matches.length]);
+    if (matches.length === 0) {
+      return;
     }
+    const index = currentIndex + indexOffset + matches.length;
+    const match = matches[index % matches.length];
+    if (match.annotation) {
+      this.moveIntoFootnote(match.annotation, match.start);
+    } else {
+      this.footnoteCursor = null;
+      this.buffer.select(match);
+    }
+  }
+
+  /** The caret goes after the marker, since typing over a selected one would delete it. */
+  moveIntoFootnote({index, anchor}, offset) {
+    const {buffer} = this;
+    const caret = anchor?.end ?? buffer.text.length;
+    buffer.select({start: caret, end: caret});
+    this.footnoteCursor = {
+      footnoteIndex: index,
+      offset,
+      selection: buffer.selection,
+    };
   }
 
   createReplacement(matches, replacement) {
     const {layout, editorState} = this.buffer;
-    const transaction = editorState.tr;
-    for (const match of [...matches].reverse()) {
-      replaceWithText(transaction, toPositionRange(layout, match), replacement);
-    }
-    return transaction;
+    return replaceMatches(editorState.tr, layout, matches, replacement);
   }
 }

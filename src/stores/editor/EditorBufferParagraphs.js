@@ -1,5 +1,6 @@
 import {createParagraph} from '../../editor/runs';
 import {findBlockIndex} from '../../editor/text_offsets';
+import {getPageRange} from '../../editor/text_search';
 
 function addStyle(ranges, style) {
   return ranges.map(({start, end}) => ({start, end, style}));
@@ -21,14 +22,16 @@ export class EditorBufferParagraphs {
     const paragraphs = layout.blocks.map(
       block => cache.get(block) ?? this.cacheParagraph(block),
     );
-    const match = find.matches[find.currentIndex] ?? revealedRange;
-    if (match) {
-      const index = findBlockIndex(layout, match.start);
+    const range = find.currentMatch
+      ? getPageRange(find.currentMatch)
+      : revealedRange;
+    if (range) {
+      const index = findBlockIndex(layout, range.start);
       const offset = layout.blockOffsets[index];
       paragraphs[index] = this.renderBlock(layout.blocks[index], [
         {
-          start: match.start - offset,
-          end: match.end - offset,
+          start: range.start - offset,
+          end: range.end - offset,
           style: 'currentMatch',
         },
       ]);
