@@ -1,4 +1,5 @@
 import {expect, test} from './support/base';
+import {buildDockComments, getPage} from './support/editor';
 import {buildDockFiles} from './support/history';
 import {getButton, goBack} from './support/manuscript';
 import {openSaga} from './support/saga';
@@ -58,4 +59,37 @@ test("a scene's further matches are shown on request", async ({page, app}) => {
   await expect(getButton(page, 'A gull.')).toHaveCount(3);
   await getButton(page, 'Show 3 more').click();
   await expect(getButton(page, 'A gull.')).toHaveCount(6);
+});
+
+test("a footnote's excerpt opens its scene at the marker", async ({
+  page,
+  app,
+}) => {
+  await searchSaga(
+    {page, app},
+    `${'Dusk.\n\n'.repeat(80)}Dawn.[^a]\n\n[^a]: By a lantern.`,
+    'lantern',
+  );
+  await getButton(page, 'Footnote 1 By a lantern.').click();
+  await expect(getPage(page).getByText('¹')).toBeInViewport();
+});
+
+test('a footnote without a marker opens its scene', async ({page, app}) => {
+  await searchSaga({page, app}, 'Dawn.\n\n[^a]: By a lantern.', 'lantern');
+  await getButton(page, 'Footnote with no marker By a lantern.').click();
+  await expect(getPage(page, 'Dock')).toBeVisible();
+});
+
+test("a comment's excerpt opens its scene at the commented words", async ({
+  page,
+  app,
+}) => {
+  const files = {
+    ...buildDockFiles(`${'Dusk.\n\n'.repeat(80)}A gull cried.`),
+    ...buildDockComments([{quote: 'gull', text: 'Or a lantern?'}]),
+  };
+  await openSaga({page, app}, {files});
+  await searchAllBooks(page, 'lantern');
+  await getButton(page, 'Comment Or a lantern?').click();
+  await expect(getPage(page).getByText('gull')).toBeInViewport();
 });

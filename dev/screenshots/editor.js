@@ -1,4 +1,5 @@
 import {
+  buildDockComments,
   buildDockFile,
   DOCK_PATH,
   getPage,
@@ -17,11 +18,7 @@ import {
   openScene,
   openTab,
 } from '../../e2e/support/manuscript';
-import {
-  buildCharacterFile,
-  buildProjectFiles,
-  SAGA_DIRECTORY,
-} from '../../e2e/support/saga';
+import {buildCharacterFile, buildProjectFiles} from '../../e2e/support/saga';
 
 const BODY = `Rain had got into the lamp room again. Ilse Marrow moved the charts to the top shelf, moved the cat off the charts, and set a bucket under the worst of it before she lit the stove.
 
@@ -50,23 +47,13 @@ const COMMENTS = [
   ],
   ['the smell of tar', 'Use this again at the launch.', false],
   ['seven winters', 'Check against book two.', true],
-].map(([quote, text, resolved], index) => ({
-  id: `comment${index}`,
-  anchorStart: 0,
-  anchorEnd: quote.length,
-  quote,
-  text,
-  resolved,
-}));
+].map(([quote, text, resolved]) => ({quote, text, resolved}));
 
 const FILES = {
   ...buildProjectFiles(),
   ...buildCharacterFile('Ilse Marrow', 'Harbour'),
   [DOCK_PATH]: buildDockFile(BODY),
-  [`${SAGA_DIRECTORY}/comments/dock.json`]: JSON.stringify({
-    id: 'dock',
-    comments: COMMENTS,
-  }),
+  ...buildDockComments(COMMENTS),
 };
 
 /** A state that starts in the editor of Dock. `dockFile` replaces that scene's file. */
@@ -90,6 +77,16 @@ function defineMenuState(name, label) {
     await runSceneMenuAction(page, label);
     await page.getByRole('dialog', {name: label}).waitFor();
   });
+}
+
+function defineFindState(name, query, dockFile) {
+  async function reach({page, app}) {
+    await app.setKeyboardSimulated(true);
+    await runSceneMenuAction(page, 'Find and replace');
+    await page.getByRole('searchbox').fill(query);
+    await page.getByText(/^1 of \d/).waitFor();
+  }
+  return defineState(name, reach, dockFile);
 }
 
 async function openChipSheet({page, input}, text, chipName) {
@@ -138,11 +135,15 @@ export const states = [
     await getButton(page, 'Scene menu').click();
     await getSheet(page).waitFor();
   }),
-  defineState('find', async ({page, app}) => {
-    await app.setKeyboardSimulated(true);
-    await runSceneMenuAction(page, 'Find and replace');
-    await page.getByRole('searchbox').fill('moved');
-  }),
+  defineFindState('find', 'moved'),
+  defineFindState('find_footnote', 'nobody told'),
+  defineFindState(
+    'find_footnote_without_marker',
+    'slater',
+    buildDockFile(
+      `${BODY}\n[^2]: The guild’s minutes for that winter mention a slater from Norhaven, who looked at the ladder and went home.\n`,
+    ),
+  ),
   defineState('focus', async ({page}) => {
     await getButton(page, 'Focus mode').click();
     await page.getByText('Tap here to leave').waitFor({state: 'hidden'});

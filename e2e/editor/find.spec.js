@@ -80,3 +80,72 @@ test('Esc closes the bar and leaves the match selected for typing', async ({
   await page.keyboard.type('swam');
   await expectDockBody(app, BODY.replace('rowed', 'swam'));
 });
+
+test.describe('footnotes', () => {
+  const FOOTNOTE_BODY =
+    'Tam rowed.[^1] Then Tam slept.\n\n[^1]: In Tam’s own boat.\n\n[^2]: Tam was ten.\n';
+
+  test('the bar shows a footnote while its match is current', async ({
+    page,
+    app,
+  }) => {
+    await openDock({page, app}, FOOTNOTE_BODY);
+    await findText(page, 'tam');
+    await getButton(page, 'Next match').click();
+    await expect(page.getByText('2 of 4')).toBeVisible();
+    await expect(page.getByText('Footnote 1')).toBeVisible();
+    await expect(page.getByText('In Tam’s own boat.')).toBeVisible();
+    await getButton(page, 'Next match').click();
+    await expect(page.getByText('In Tam’s own boat.')).toBeHidden();
+  });
+
+  test('the page scrolls to the marker of a match', async ({page, app}) => {
+    const filler = 'Dusk.\n\n'.repeat(80);
+    await openDock(
+      {page, app},
+      `${filler}Dawn.[^1]\n\n${filler}[^1]: A boat.\n`,
+    );
+    await findText(page, 'boat');
+    await expect(getPage(page).getByText('¹')).toBeInViewport({ratio: 1});
+  });
+
+  test('the bar says that a footnote has no marker', async ({page, app}) => {
+    await openDock({page, app}, FOOTNOTE_BODY);
+    await findText(page, 'was ten');
+    await expect(page.getByText('Footnote with no marker')).toBeVisible();
+  });
+
+  test('Replace changes a match in a footnote', async ({page, app}) => {
+    await openDock({page, app}, FOOTNOTE_BODY);
+    await findText(page, 'boat');
+    await page.getByLabel('Replace with').fill('skiff');
+    await getButton(page, 'Replace').click();
+    await expectDockBody(app, FOOTNOTE_BODY.replace('boat', 'skiff'));
+  });
+
+  test('Replace all changes the page and its footnotes in one undo step', async ({
+    page,
+    app,
+  }) => {
+    await openDock({page, app}, FOOTNOTE_BODY);
+    await findText(page, 'tam');
+    await page.getByLabel('Replace with').fill('Pia');
+    await getButton(page, 'Replace all').click();
+    await expectDockBody(app, FOOTNOTE_BODY.replace(/Tam/g, 'Pia'));
+    await getButton(page, 'Undo').click();
+    await expectDockBody(app, FOOTNOTE_BODY);
+  });
+
+  test('Esc leaves the caret at the marker, whose chip opens the footnote', async ({
+    page,
+    app,
+  }) => {
+    await openDock({page, app}, FOOTNOTE_BODY);
+    await getPage(page).click();
+    await findText(page, 'boat');
+    await page.keyboard.press('Escape');
+    await expect(
+      getButton(page, 'Footnote 1: In Tam’s own boat.'),
+    ).toBeVisible();
+  });
+});

@@ -12,6 +12,24 @@ export function buildDockFile(body) {
   return `---\nid: dock\ntitle: Dock\n---\n${body}`;
 }
 
+/** Returns Dock's comments file for `[{quote, text, resolved}]`, as `{path: text}`. */
+export function buildDockComments(comments) {
+  const records = comments.map(({quote, text, resolved = false}, index) => ({
+    id: `comment${index}`,
+    anchorStart: 0,
+    anchorEnd: quote.length,
+    quote,
+    text,
+    resolved,
+  }));
+  return {
+    [`${SAGA_DIRECTORY}/comments/dock.json`]: JSON.stringify({
+      id: 'dock',
+      comments: records,
+    }),
+  };
+}
+
 /** Locates the page of the scene called `title`, or every visible page. */
 export function getPage(page, title) {
   const name = title ? `Text of ${title}` : /^(Text of|Notes on) /;
