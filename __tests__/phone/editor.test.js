@@ -8,6 +8,7 @@ import {
   pressControl,
   renderPhoneApp,
 } from './support/phone_app';
+import {waitForSheetsToUnmount} from './support/sheets';
 
 const PAGE_LABEL = 'Text of The harbour at dawn';
 
@@ -46,4 +47,13 @@ test('focus mode keeps the same native input', async () => {
   await pressControl('button', 'Focus mode');
   await findByRole('button', 'Leave focus mode');
   expect(screen.getByLabelText(PAGE_LABEL) === input).toBe(true);
+});
+
+test('Find shows the footnote that holds its match', async () => {
+  await openFirstScene();
+  await pressControl('button', 'Scene menu');
+  await pressControl('button', 'Find and replace');
+  await waitForSheetsToUnmount();
+  fireEvent.changeText(await findByLabel('Find'), 'keeper resigned');
+  expect(await findByText('Footnote 1')).toBeOnTheScreen();
 });

@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {clearTimers} from 'mobx-react';
 import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
@@ -13,11 +7,11 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {ChoiceField, DragHandle, ReorderableList} from '../../src/components';
 import {ErrorBoundary} from '../../src/components/feedback/error_boundary';
-import {SheetFrame} from '../../src/components/sheets/sheet_frame';
 import {SheetHost} from '../../src/components/sheets/sheet_host';
 import {StoreContext} from '../../src/components/store_context';
 import {i18n} from '../../src/locales';
 import {createTestProject, typeInScene} from '../support/app';
+import {waitForSheetsToUnmount} from './support/sheets';
 
 function renderWithStore(store, element) {
   render(
@@ -34,14 +28,6 @@ function renderWithStore(store, element) {
 // FlashList finishes loading in the frame after it mounts.
 function waitForListLoad() {
   return act(() => new Promise(requestAnimationFrame));
-}
-
-// A closing sheet has a timer, which must not outlive the test.
-function waitForSheetsToUnmount() {
-  return waitFor(
-    () => expect(screen.UNSAFE_queryAllByType(SheetFrame).length).toBe(0),
-    {timeout: 15_000},
-  );
 }
 
 function pressButton(name) {
