@@ -176,3 +176,19 @@ describe('replacing', () => {
     expect(buffer.serialize().comments).toMatchObject([{text: 'Rename Tam?'}]);
   });
 });
+
+test.each([
+  ['²', 'One[^a] m2 and two[^b].'],
+  ['two²', 'One[^a] m² and two[^b].'],
+])(
+  'replacing %j keeps the footnote whose marker looks alike',
+  (query, expectedBody) => {
+    const definitions = '\n\n[^a]: First.\n\n[^b]: Second.\n';
+    const {find, buffer} = openSearch(
+      `One[^a] m² and two[^b].${definitions}`,
+      query,
+    );
+    find.replaceAll('2');
+    expect(buffer.serialize().markdown).toBe(expectedBody + definitions);
+  },
+);

@@ -18,8 +18,14 @@ import {
   getPageRange,
 } from '../../editor/text_search';
 
+// No query holds a newline. A marker that matched would be deleted by Replace.
+const maskMarker = ({node, text}) =>
+  node.type === schema.nodes.footnote ? '\n'.repeat(text.length) : text;
+
 const foldBlock = memoizeByIdentity(block =>
-  block.style === 'sceneBreak' ? '' : foldText(block.text),
+  block.style === 'sceneBreak'
+    ? ''
+    : foldText(block.segments.map(maskMarker).join('')),
 );
 
 /** Returns true if `match` is not behind `cursor`, a `footnoteCursor`. */
@@ -112,14 +118,14 @@ export class EditorBufferFind {
     this.selectMatch(0);
   }
 
-  /** Searches for the selected text, unless it spans lines or is a footnote marker. */
+  /** Searches for the selected text, unless it spans lines or has a footnote marker. */
   setQueryFromSelection() {
     const {text, selection, footnotes} = this.buffer;
     const selectedText = text.slice(selection.start, selection.end);
-    const isMarker = footnotes.items.some(
-      ({start, end}) => start === selection.start && end === selection.end,
+    const hasMarker = footnotes.items.some(
+      ({start, end}) => start < selection.end && end > selection.start,
     );
-    this.setQuery(isMarker || selectedText.includes('\n') ? '' : selectedText);
+    this.setQuery(hasMarker || selectedText.includes('\n') ? '' : selectedText);
   }
 
   selectNext() {
