@@ -27,6 +27,7 @@ export const TYPOGRAPHY = {
   excerpt: createTextStyle(FONTS.serif, 15, 23),
   quote: createTextStyle(FONTS.serifItalic, 15, 23),
   headerTitle: createTextStyle(FONTS.sansSemiBold, 17, 22),
+  compactHeaderTitle: createTextStyle(FONTS.sansSemiBold, 15, 18),
   button: createTextStyle(FONTS.sansSemiBold, 16, 20),
   input: createTextStyle(FONTS.sans, 16, 22),
   body: createTextStyle(FONTS.sans, 15, 20),

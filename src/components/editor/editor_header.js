@@ -5,6 +5,7 @@ import {PaletteButton} from '../commands/palette_button';
 import {joinDetails} from '../formatting';
 import {Header} from '../layout/header';
 import {ActionButton} from './action_button';
+import {useEditorLayout} from './use_editor_layout';
 
 /**
  * The bar above the page: `title`, then `location` and whether the text is
@@ -18,11 +19,13 @@ export const EditorHeader = observer(function EditorHeader({
   children,
 }) {
   const {t} = useTranslation();
+  const {isWide} = useEditorLayout();
   const {document} = session;
   const saveState = document?.isReadOnly ? 'readOnly' : document?.saveState;
   return (
     <Header
       isFullWidth
+      isCompact={!isWide}
       title={title}
       subtitle={joinDetails(
         location,

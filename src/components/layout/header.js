@@ -18,15 +18,25 @@ const LONG_TITLE_LENGTH = 40;
  * The fixed bar of a Screen. Pushed screens get a Back button. Then come
  * `leading` (such as the BookSwitcher), or `title` and `subtitle`; `children`
  * are the buttons at the end. `isFullWidth` ignores the tablet column.
+ * `isCompact` is for a narrow bar with many buttons: it has no side margins, and
+ * a smaller title of up to two lines.
  */
-export function Header({title, subtitle, leading, isFullWidth, children}) {
+export function Header({
+  title,
+  subtitle,
+  leading,
+  isFullWidth,
+  isCompact,
+  children,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const hasBackButton = !TAB_ROOT_NAMES.includes(useRoute().name);
   const contentMargin = useContentMargin();
   const margin = isFullWidth ? SPACING.screen : contentMargin;
+  const paddingHorizontal = isCompact ? 0 : margin - ICON_INSET;
   return (
-    <View style={[styles.bar, {paddingHorizontal: margin - ICON_INSET}]}>
+    <View style={[styles.bar, {paddingHorizontal}]}>
       {hasBackButton && (
         <IconButton
           icon={ChevronLeft}
@@ -41,8 +51,8 @@ export function Header({title, subtitle, leading, isFullWidth, children}) {
         {Boolean(title) && (
           <AppText
             role="heading"
-            variant="headerTitle"
-            numberOfLines={1}
+            variant={isCompact ? 'compactHeaderTitle' : 'headerTitle'}
+            numberOfLines={isCompact ? 2 : 1}
             style={styles.text}>
             {title}
           </AppText>
