@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {SPACING} from '../../theme';
 import {Banner} from '../feedback/banner';
+import {useContentMargin} from '../layout/use_content_margin';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {LongSceneBanner} from '../transfer/long_scene_banner';
@@ -16,12 +16,21 @@ import {WarningSheet} from '../warnings/warning_sheet';
  * The banner above an editable scene. An emptied file offers its newest snapshot.
  * Other warnings, and the offer to divide, yield their space to the keyboard.
  */
-export const SceneBanner = observer(function SceneBanner({scene, document}) {
+export const SceneBanner = observer(function SceneBanner({
+  scene,
+  document,
+  isSplit,
+}) {
   const {t} = useTranslation();
   const {history} = useStore().project;
   const sheets = useSheets();
   const runAction = useRunAction();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const contentMargin = useContentMargin();
+  const style = {
+    marginHorizontal: isSplit ? SPACING.screen : contentMargin,
+    marginVertical: SPACING.xs,
+  };
   const {warning} = scene;
 
   if (warning?.code === 'emptied') {
@@ -35,7 +44,7 @@ export const SceneBanner = observer(function SceneBanner({scene, document}) {
           onPress: () =>
             runAction(() => history.restoreNewestSnapshot(scene.id)),
         }}
-        style={styles.banner}
+        style={style}
       />
     );
   }
@@ -43,7 +52,7 @@ export const SceneBanner = observer(function SceneBanner({scene, document}) {
     return null;
   }
   if (!warning) {
-    return <LongSceneBanner document={document} style={styles.banner} />;
+    return <LongSceneBanner document={document} style={style} />;
   }
   return (
     <Banner
@@ -57,11 +66,7 @@ export const SceneBanner = observer(function SceneBanner({scene, document}) {
             warnings: [warning],
           }),
       }}
-      style={styles.banner}
+      style={style}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  banner: {marginHorizontal: SPACING.screen, marginVertical: SPACING.xs},
 });

@@ -85,7 +85,11 @@ export const ScenePage = observer(function ScenePage({session, pane}) {
   return (
     <>
       {!session.isFocusMode && (
-        <SceneBanner scene={scene} document={pane.document} />
+        <SceneBanner
+          scene={scene}
+          document={pane.document}
+          isSplit={session.isSplit}
+        />
       )}
       <Page
         session={session}
