@@ -174,3 +174,42 @@ test('on a small phone a tap on a day reveals its scenes', async ({
   await getDay(page, '9 Month 1, year 1').click();
   await expect(getButton(page, 'Bell')).toBeInViewport({ratio: 0.9});
 });
+
+test.describe('in a month taller than the screen', () => {
+  const openOnDay = ({page, app}, day) =>
+    openSagaPlan({page, app}, 'Calendar', {
+      calendar: buildCalendar({days: 100}),
+      dates: {Dock: `1-1-${day}`},
+    });
+  const expectDayInViewport = (scope, day) =>
+    expect(getDay(scope, `${day} Month 1, year 1`)).toBeInViewport({
+      ratio: 0.9,
+    });
+
+  test('the calendar opens on its day', async ({page, app}) => {
+    await page.setViewportSize({width: 360, height: 640});
+    await openOnDay({page, app}, 55);
+    await expectDayInViewport(page, 55);
+  });
+
+  test('the calendar opens on a late day and its scene', async ({
+    page,
+    app,
+  }) => {
+    await openOnDay({page, app}, 80);
+    await expectDayInViewport(page, 80);
+    await expect(getButton(page, 'Dock')).toBeInViewport({ratio: 0.9});
+  });
+
+  test('in landscape the calendar opens on its day', async ({page, app}) => {
+    await page.setViewportSize({width: 844, height: 390});
+    await openOnDay({page, app}, 100);
+    await expectDayInViewport(page, 100);
+  });
+
+  test('the date picker opens on the current date', async ({page, app}) => {
+    await openOnDay({page, app}, 99);
+    await runMenuAction(page, 'Dock', 'Change date');
+    await expectDayInViewport(getSheet(page), 99);
+  });
+});

@@ -33,7 +33,8 @@ export function layOutMonthInWidth(calendar, date, width) {
 /**
  * The month of `date`, drawn by `layout` (from layOutMonthInWidth). `dotsByDay`
  * maps a day to one colour for each of its items. `rowsRef` receives the view
- * that holds the rows. Where a week wraps, each day names its own weekday.
+ * that holds the rows, and `selectedRowProps` go to the row of `selectedDay`.
+ * Where a week wraps, each day names its own weekday.
  */
 export const MonthGrid = observer(function MonthGrid({
   date,
@@ -43,6 +44,7 @@ export const MonthGrid = observer(function MonthGrid({
   dropTargetDay,
   dotsByDay,
   rowsRef,
+  selectedRowProps,
   onPressDay,
 }) {
   const styles = useStyles();
@@ -93,7 +95,12 @@ export const MonthGrid = observer(function MonthGrid({
       )}
       <View ref={rowsRef} collapsable={false} style={{minHeight}}>
         {rows.map(({days, isWeekStart}, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
+          <View
+            key={rowIndex}
+            style={styles.row}
+            {...(selectedDay &&
+              days.includes(selectedDay) &&
+              selectedRowProps)}>
             {isWrapped && isWeekStart && rowIndex > 0 && (
               <View style={styles.weekDivider} />
             )}

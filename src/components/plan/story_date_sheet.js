@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import {Sheet} from '../sheets/sheet';
 import {useStore} from '../store_context';
 import {MonthBar} from './month_bar';
 import {layOutMonthInWidth, MonthGrid} from './month_grid';
+import {useInitialDayScroll} from './use_initial_day_scroll';
 
 /** The sheet of `pickStoryDate`. */
 export const StoryDateSheet = observer(function StoryDateSheet({
@@ -39,6 +40,10 @@ export const StoryDateSheet = observer(function StoryDateSheet({
   const minRowCount = Math.max(...layouts.map(({rows}) => rows.length));
   // In a short window, a footer would take the room of a week.
   const isShortWindow = useIsShortWindow();
+  const scrollViewRef = useRef(null);
+  const selectedRowProps = useInitialDayScroll(scrollViewRef, ({dayOffset}) =>
+    scrollViewRef.current.scrollTo({y: dayOffset, animated: false}),
+  );
   const clearProps = {
     label: t('plan.actions.clearDate'),
     onPress: () => close(null),
@@ -48,6 +53,7 @@ export const StoryDateSheet = observer(function StoryDateSheet({
     <Sheet
       title={title}
       subtitle={value ? plan.formatStoryDate(value) : t('plan.picker.hint')}
+      scrollViewRef={scrollViewRef}
       headerAction={
         value &&
         isShortWindow && <IconButton icon={CalendarX} {...clearProps} />
@@ -66,6 +72,7 @@ export const StoryDateSheet = observer(function StoryDateSheet({
           layout={layouts[date.month - 1]}
           minRowCount={minRowCount}
           selectedDay={value && isSameMonth(value, date) ? value.day : null}
+          selectedRowProps={selectedRowProps}
           onPressDay={day => close({...date, day})}
         />
       </View>

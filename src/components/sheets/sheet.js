@@ -20,6 +20,7 @@ const MIN_BUTTON_WIDTH = 100;
  * - `children` scroll, with side margins and gaps. `isFlush` drops those, for
  *   Rows. `isScrollable={false}` is for content with a list of its own, which
  *   needs a `height` and `flexShrink: 1`.
+ * - `scrollViewRef` receives the ScrollView of `children`.
  * - `blocksSwipe` leaves vertical drags to a native control in `children`.
  * - `headerAction` is an IconButton. `footer` is a Button or a SheetButtons.
  * - While `isDirty`, dismissing asks first. `isDismissible={false}` forbids it.
@@ -34,6 +35,7 @@ export function Sheet({
   isFlush = false,
   isScrollable = true,
   blocksSwipe = false,
+  scrollViewRef,
   children,
 }) {
   const {t} = useTranslation();
@@ -81,6 +83,7 @@ export function Sheet({
       <View style={[styles.main, isFooterAtSide && styles.mainWithSideFooter]}>
         {isScrollable ? (
           <SheetScrollView
+            ref={scrollViewRef}
             blocksSwipe={blocksSwipe}
             style={bodyStyle}
             contentContainerStyle={contentStyle}>

@@ -11,6 +11,7 @@ import {useStore} from '../../store_context';
 import {useRunAction} from '../../use_run_action';
 import {MonthBar} from '../month_bar';
 import {layOutMonthInWidth, MonthGrid} from '../month_grid';
+import {useInitialDayScroll} from '../use_initial_day_scroll';
 import {useItemActions} from '../use_item_actions';
 import {useScreenWidth} from '../../layout/use_screen_width';
 import {AgendaListRow, buildAgendaRows} from './agenda';
@@ -31,10 +32,15 @@ const LIST_PROPS = {
   contentContainerStyle: {paddingBottom: SPACING.lg},
 };
 
+/** Returns the offset of `list` at which the day's heading and first row show. */
+function getAgendaOffset(list) {
+  const agendaBottom = list.getFirstItemOffset() + AGENDA_PREVIEW_HEIGHT;
+  return Math.max(agendaBottom - list.getWindowSize().height, 0);
+}
+
 /** Scrolls `list` until the day's heading and first row show beneath the grid. */
 function revealAgenda(list) {
-  const agendaBottom = list.getFirstItemOffset() + AGENDA_PREVIEW_HEIGHT;
-  const offset = agendaBottom - list.getWindowSize().height;
+  const offset = getAgendaOffset(list);
   if (offset > list.getAbsoluteLastScrollOffset()) {
     list.scrollToOffset({offset, animated: true});
   }
@@ -80,6 +86,17 @@ export const CalendarView = observer(function CalendarView() {
     },
     [hasSidePane, refs.list, selectDay],
   );
+  // The view opens on the selected day, and on its items if both fit.
+  const selectedRowProps = useInitialDayScroll(
+    refs.viewport,
+    ({rowTop, dayOffset}) => {
+      const list = refs.list.current;
+      const hasItemsBelow = !hasSidePane && month.dayItems.length > 0;
+      const agendaOffset = hasItemsBelow ? getAgendaOffset(list) : Infinity;
+      const offset = agendaOffset <= rowTop ? agendaOffset : dayOffset;
+      list.scrollToOffset({offset, animated: false});
+    },
+  );
 
   const rows = buildAgendaRows({
     plan,
@@ -117,6 +134,7 @@ export const CalendarView = observer(function CalendarView() {
                     dropTargetDay={targetDay}
                     dotsByDay={month.dotsByDay}
                     rowsRef={refs.rows}
+                    selectedRowProps={selectedRowProps}
                     onPressDay={handlePressDay}
                   />
                 </Card>

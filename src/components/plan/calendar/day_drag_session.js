@@ -1,13 +1,6 @@
 import {findDayAtPoint} from '../../../domain/month_layout';
 import {getScrollStep} from '../../reorder/drag_session';
-
-function measureFrame(view) {
-  return new Promise(resolve =>
-    view.measure((left, top, width, height, x, y) =>
-      resolve({x, y, width, height}),
-    ),
-  );
-}
+import {measureFrame} from '../measure_frame';
 
 /**
  * One drag towards a day of a month grid. `views` are `{container, viewport,
