@@ -1,3 +1,4 @@
+import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
@@ -7,6 +8,7 @@ import {createThemedStyles, RADII, SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../store_context';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 
 const SHORT_TIMEOUT_MS = 4000;
 const LONG_TIMEOUT_MS = 9000;
@@ -14,6 +16,8 @@ const SHORT_MESSAGE_LENGTH = 60;
 const MAX_VISIBLE_COUNT = 3;
 // Clears the tab bar and the editor's toolbar.
 const BOTTOM_OFFSET = 112;
+// Clears the toolbar alone: the keyboard replaces the tab bar and the inset.
+const KEYBOARD_OFFSET = 52;
 
 function Notice({notice}) {
   const {notices} = useStore();
@@ -62,11 +66,26 @@ function Notice({notice}) {
 
 /** Shows `store.notices` as toasts. Only their actions take touches. */
 export const NoticeHost = observer(function NoticeHost() {
-  const {notices} = useStore();
+  const store = useStore();
+  const {notices} = store;
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const bottom = useIsKeyboardVisible()
+    ? KEYBOARD_OFFSET
+    : insets.bottom + BOTTOM_OFFSET;
+
+  // An action belongs to the project that was open when its notice was shown.
+  useEffect(
+    () =>
+      reaction(
+        () => store.project,
+        () => store.notices.dismissActions(),
+      ),
+    [store],
+  );
+
   return (
-    <View style={[styles.host, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <View style={[styles.host, {bottom}]}>
       {notices.items.slice(0, MAX_VISIBLE_COUNT).map(notice => (
         <Notice key={notice.id} notice={notice} />
       ))}

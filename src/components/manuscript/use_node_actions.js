@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import {i18n} from '../../locales';
 import {SwatchSheet} from '../forms/swatch_sheet';
+import {joinDetails} from '../formatting';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {useRunAction} from '../use_run_action';
@@ -51,10 +52,15 @@ function buildNodeActions(store, sheets, runAction) {
     const parent = needsChapter
       ? manuscript.addChapter(destination.id, formatOrdinal('chapter', 1))
       : destination;
+    const needsBookTitle =
+      parent.kind !== 'book' && parent.book.id !== node.book.id;
     manuscript.moveNode(node.id, parent.id);
     store.notices.show({
       message: i18n.t('nodeActions.moved', {
-        destination: formatNodeLabel(parent),
+        destination: joinDetails(
+          needsBookTitle && parent.book.title,
+          formatNodeLabel(parent),
+        ),
       }),
     });
   }

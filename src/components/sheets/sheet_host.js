@@ -2,15 +2,22 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useServices} from '../store_context';
+import {useStore} from '../store_context';
 import {SheetStackContext} from './sheet_context';
 import {SheetFrame} from './sheet_frame';
 import {SheetStack} from './sheet_stack';
 
 /** Draws the open sheets above `children`, which they hide from accessibility. */
 export const SheetHost = observer(function SheetHost({children}) {
-  const {softKeyboard} = useServices();
-  const [sheets] = useState(() => new SheetStack(softKeyboard));
+  const {services, notices} = useStore();
+  // The keyboard and earlier notices would cover a new sheet.
+  const [sheets] = useState(
+    () =>
+      new SheetStack(() => {
+        services.softKeyboard.dismiss();
+        notices.dismissInfo();
+      }),
+  );
   return (
     <SheetStackContext value={sheets}>
       <View style={styles.fill}>

@@ -18,8 +18,9 @@ export class SheetStack {
   /** The entries that are not closing. */
   openEntries = [];
 
-  constructor(softKeyboard) {
-    this.softKeyboard = softKeyboard;
+  /** `onOpen` is called before each sheet is shown. */
+  constructor(onOpen) {
+    this.onOpen = onOpen;
     makeObservable(this, {
       entries: observableRef,
       openEntries: observableRef,
@@ -45,7 +46,7 @@ export class SheetStack {
    * Resolves with the argument of `close`, or undefined if dismissed.
    */
   open(Component, props = {}) {
-    this.softKeyboard.dismiss();
+    this.onOpen();
     return new Promise(resolve => {
       const entry = {id: createId(), Component, props, resolve};
       this.entries = [...this.entries, entry];
