@@ -1,6 +1,8 @@
 import {expect, test} from './support/base';
 import {
+  DOCK_PATH,
   expectDockBody,
+  expectFileText,
   expectParagraphs,
   getPage,
   openDock,
@@ -78,6 +80,26 @@ test('a new scene follows the current one', async ({page, app}) => {
   await expect(getPage(page, 'Rope')).toBeFocused();
   await page.keyboard.press('Control+j');
   await expect(getPage(page, 'Bell')).toBeFocused();
+});
+
+test('Back from a scene that was added in the editor shows the manuscript', async ({
+  page,
+  app,
+}) => {
+  await startWriting({page, app});
+  await page.keyboard.press('Control+e');
+  await answerPrompt(page, 'Rope');
+  await expect(getPage(page, 'Rope')).toBeFocused();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', {name: 'Manuscript'})).toBeVisible();
+});
+
+test('text typed just before a new scene is saved', async ({page, app}) => {
+  await startWriting({page, app});
+  await page.keyboard.type(' It stayed out.');
+  await page.keyboard.press('Control+e');
+  await answerPrompt(page, 'Rope');
+  await expectFileText(app, DOCK_PATH, 'It stayed out.');
 });
 
 test('the next and previous scene keep the keyboard focus', async ({

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
@@ -48,6 +49,15 @@ export function navigateTo(routeName, params, {tabRootName} = {}) {
     });
   } else if (!isCurrentRoute(routeName, params)) {
     navigationRef.dispatch(StackActions.push(routeName, params));
+  }
+}
+
+/** Like navigateTo, but a current route called `routeName` takes `params` in place. */
+export function navigateOrUpdate(routeName, params) {
+  if (navigationRef.getCurrentRoute()?.name === routeName) {
+    navigationRef.dispatch(CommonActions.replaceParams(params));
+  } else {
+    navigateTo(routeName, params);
   }
 }
 

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import {i18n} from '../../locales';
-import {navigateTo} from '../navigation';
+import {navigateOrUpdate, navigateTo} from '../navigation';
 import {useSheets} from '../sheets/sheet_context';
 import {useStore} from '../store_context';
 import {formatOrdinal} from './node_labels';
@@ -83,7 +83,7 @@ function buildCreateFlows(store, sheets) {
     }
     const chapterId = (chapter ?? getOrAddLastChapter()).id;
     const scene = manuscript.addScene(chapterId, title, {index});
-    navigateTo('Editor', {sceneId: scene.id, shouldFocus: true});
+    navigateOrUpdate('Editor', {sceneId: scene.id, shouldFocus: true});
     return scene;
   }
 
@@ -97,6 +97,7 @@ function buildCreateFlows(store, sheets) {
  * - `createBook({shouldOpen})` selects the book, and by default opens Manuscript.
  * - `createAct(book)` and `createChapter(act)` resolve with the node, or undefined.
  * - `createScene({chapter, index})` also opens the editor with the caret in it.
+ *   An editor that is showing is reused, as for its next and previous scene.
  *
  * An omitted parent means the end of the current book, which must exist.
  */
