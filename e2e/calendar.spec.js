@@ -94,6 +94,15 @@ test.describe('with scenes on the same day of two years', () => {
     await expect(page.getByLabel('Days in month 2')).toHaveValue('101');
   });
 
+  test('a refused calendar shows its invalid field', async ({page}) => {
+    await page.setViewportSize({width: 360, height: 640});
+    await getButton(page, 'Calendar settings').click();
+    await page.getByLabel('Name of weekday 7').fill('');
+    await page.getByLabel('Starting year').fill('2');
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('Enter a name.')).toBeInViewport({ratio: 0.9});
+  });
+
   test('a renamed weekday names its days', async ({page}) => {
     await getButton(page, 'Calendar settings').click();
     await page.getByLabel('Name of weekday 3').fill('Neap');

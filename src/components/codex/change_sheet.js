@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../controls/button';
@@ -44,6 +44,14 @@ export function ChangeSheet({entity, change, initialAnchorId = null, close}) {
     {...entity, changes: entity.changes.filter(({id}) => id !== change?.id)},
     draft.anchorId,
   );
+
+  // The anchor's field takes no focus, which would reveal its error.
+  const scrollViewRef = useRef(null);
+  useEffect(() => {
+    if (errors.anchor) {
+      scrollViewRef.current.scrollTo({y: 0});
+    }
+  }, [errors]);
 
   function getHint(field) {
     const state = earlierState.find(other => other.field.key === field.key);
@@ -101,6 +109,7 @@ export function ChangeSheet({entity, change, initialAnchorId = null, close}) {
     <Sheet
       title={t(change ? 'world.changes.edit' : 'world.changes.add')}
       subtitle={entity.name}
+      scrollViewRef={scrollViewRef}
       isDirty={form.isDirty}
       headerAction={
         change && (

@@ -1,36 +1,53 @@
 import {useRef} from 'react';
 
+// Room for the label above a field.
+const TOP_MARGIN = 28;
 // Room for the error, hint or suggestions below a field.
 const BOTTOM_MARGIN = 56;
 
 /**
- * Returns props for the ScrollView in `scrollViewRef` that keep its focused
- * field in view when the keyboard shrinks it. iOS does not do that by itself.
- * The view's own `onScroll` and `onLayout` are optional.
+ * Returns the offset nearest to `offset` that shows a field and its margins. If
+ * the viewport is too low for that, the field comes first, then its label.
+ */
+function getRevealOffset({offset, viewportHeight, top, height}) {
+  const bottomOffset = top + height - viewportHeight;
+  const maxOffset = Math.max(top - TOP_MARGIN, bottomOffset, 0);
+  return Math.min(Math.max(offset, bottomOffset + BOTTOM_MARGIN), maxOffset);
+}
+
+/**
+ * Returns props for the ScrollView in `scrollViewRef` that reveal a text field
+ * when it takes the focus, and when the keyboard shrinks the view. iOS does not
+ * do that by itself. The view's own `onScroll` and `onLayout` are optional.
  */
 export function useFocusedFieldScroll(scrollViewRef, {onScroll, onLayout}) {
   const focusedFieldRef = useRef(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(null);
 
-  function revealFocusedField(viewportHeight) {
+  function revealFocusedField() {
+    const viewportHeight = viewportHeightRef.current;
+    if (viewportHeight === null) {
+      return;
+    }
     focusedFieldRef.current?.measureLayout(
       scrollViewRef.current.getInnerViewRef(),
       (_left, top, _width, height) => {
-        const minOffset = Math.min(
-          top + height + BOTTOM_MARGIN - viewportHeight,
-          top,
-        );
-        if (scrollOffsetRef.current < minOffset) {
-          scrollViewRef.current?.scrollTo({y: minOffset, animated: false});
+        const offset = scrollOffsetRef.current;
+        const y = getRevealOffset({offset, viewportHeight, top, height});
+        if (y !== offset) {
+          scrollViewRef.current?.scrollTo({y, animated: false});
         }
       },
     );
   }
 
   return {
-    // A field's focus and blur events bubble to the scroll view.
-    onFocus(event) {
-      focusedFieldRef.current = event.target;
+    // Focus and blur events bubble to the scroll view, also those of buttons.
+    onFocus({target}) {
+      const isTextInput = Boolean(target.isFocused);
+      focusedFieldRef.current = isTextInput ? target : null;
+      revealFocusedField();
     },
     onBlur() {
       focusedFieldRef.current = null;
@@ -40,7 +57,8 @@ export function useFocusedFieldScroll(scrollViewRef, {onScroll, onLayout}) {
       onScroll?.(event);
     },
     onLayout(event) {
-      revealFocusedField(event.nativeEvent.layout.height);
+      viewportHeightRef.current = event.nativeEvent.layout.height;
+      revealFocusedField();
       onLayout?.(event);
     },
   };

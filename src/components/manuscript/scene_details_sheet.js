@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {addTags, listTagsByFrequency, parseTags} from '../../domain/tags';
@@ -23,6 +23,8 @@ const SceneDetailsForm = observer(function SceneDetailsForm({scene, close}) {
   const runAction = useRunAction();
   const [title, setTitle] = useState(scene.title);
   const [tagText, setTagText] = useState('');
+  const titleInputRef = useRef(null);
+  const tagInputRef = useRef(null);
   const knownTags = useMemo(
     () => listTagsByFrequency(manuscript.scenes),
     [manuscript],
@@ -43,6 +45,7 @@ const SceneDetailsForm = observer(function SceneDetailsForm({scene, close}) {
 
   function submit() {
     if (titleError || tagError) {
+      (titleError ? titleInputRef : tagInputRef).current.focus();
       return;
     }
     submitTags(tagText);
@@ -65,6 +68,7 @@ const SceneDetailsForm = observer(function SceneDetailsForm({scene, close}) {
         <Button label={t('common.done')} onPress={() => runAction(submit)} />
       }>
       <FormField
+        ref={titleInputRef}
         label={t('common.title')}
         value={title}
         error={titleError}
@@ -76,6 +80,7 @@ const SceneDetailsForm = observer(function SceneDetailsForm({scene, close}) {
       />
       <ScenePlanRows scene={scene} />
       <TagField
+        ref={tagInputRef}
         tags={scene.tags}
         knownTags={knownTags}
         text={tagText}

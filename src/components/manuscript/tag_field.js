@@ -10,6 +10,7 @@ const MAX_SUGGESTION_COUNT = 6;
 
 /** A scene's `tags`, the `text` being typed, and matching `knownTags` to add. */
 export function TagField({
+  ref,
   tags,
   knownTags,
   text,
@@ -26,6 +27,7 @@ export function TagField({
   return (
     <View>
       <FormField
+        ref={ref}
         label={t('sceneDetails.tags')}
         placeholder={t('sceneDetails.tagPlaceholder')}
         value={text}

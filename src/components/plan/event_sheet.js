@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../controls/button';
@@ -25,6 +25,7 @@ export function EventSheet({event, close}) {
   const [storyDate, setStoryDate] = useState(event.storyDate);
   const [note, setNote] = useState(event.note);
   const [error, setError] = useState(null);
+  const titleInputRef = useRef(null);
   const isNew = !event.id;
 
   function handleChangeTitle(text) {
@@ -36,6 +37,7 @@ export function EventSheet({event, close}) {
     const titleError = validateName(title);
     setError(titleError);
     if (titleError) {
+      titleInputRef.current.focus();
       return;
     }
     if (isNew) {
@@ -72,7 +74,7 @@ export function EventSheet({event, close}) {
         !isNew && (
           <IconButton
             icon={Trash}
-            color="danger"
+            color="textSecondary"
             label={t('plan.event.delete')}
             onPress={() => runAction(deleteEvent)}
           />
@@ -85,6 +87,7 @@ export function EventSheet({event, close}) {
         />
       }>
       <FormField
+        ref={titleInputRef}
         label={t('common.title')}
         placeholder={t('plan.event.titlePlaceholder')}
         value={title}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CALENDAR_RANGES, clampDate} from '../../domain/calendar';
@@ -15,6 +15,7 @@ export function MonthJumpSheet({calendar, date, close}) {
   const [month, setMonth] = useState(date.month);
   const [yearText, setYearText] = useState(String(date.year));
   const [error, setError] = useState(null);
+  const yearInputRef = useRef(null);
 
   function handleChangeYear(text) {
     setYearText(text);
@@ -25,6 +26,7 @@ export function MonthJumpSheet({calendar, date, close}) {
     const year = parseInteger(yearText, CALENDAR_RANGES.year);
     if (year === null) {
       setError(t('errors.year'));
+      yearInputRef.current.focus();
     } else {
       close(clampDate(calendar, {year, month, day: date.day}));
     }
@@ -44,6 +46,7 @@ export function MonthJumpSheet({calendar, date, close}) {
         onChange={setMonth}
       />
       <IntegerField
+        ref={yearInputRef}
         isSigned
         label={t('plan.jump.year')}
         value={yearText}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../controls/button';
@@ -14,6 +14,7 @@ export function PlotlineSheet({title, confirmLabel, initialValues, close}) {
   const [name, setName] = useState(initialValues.name);
   const [color, setColor] = useState(initialValues.color);
   const [error, setError] = useState(null);
+  const nameInputRef = useRef(null);
 
   function handleChangeName(text) {
     setName(text);
@@ -23,7 +24,9 @@ export function PlotlineSheet({title, confirmLabel, initialValues, close}) {
   function submit() {
     const nameError = validateName(name);
     setError(nameError);
-    if (!nameError) {
+    if (nameError) {
+      nameInputRef.current.focus();
+    } else {
       close({name, color});
     }
   }
@@ -34,6 +37,7 @@ export function PlotlineSheet({title, confirmLabel, initialValues, close}) {
       isDirty={name !== initialValues.name || color !== initialValues.color}
       footer={<Button label={confirmLabel} onPress={submit} />}>
       <FormField
+        ref={nameInputRef}
         label={t('common.name')}
         value={name}
         error={error}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -33,6 +33,7 @@ function CalendarEditor({title}) {
   const [draft, setDraft] = useState(initialDraft);
   const [isRefused, setIsRefused] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const formRef = useRef(null);
   const {calendar, errorCodes} = parseCalendarDraft(draft);
 
   useDiscardGuard(
@@ -59,7 +60,9 @@ function CalendarEditor({title}) {
 
   async function saveCalendar() {
     setIsRefused(!calendar);
-    if (calendar && (await confirmLostDays())) {
+    if (!calendar) {
+      formRef.current.focusInvalidInput();
+    } else if (await confirmLostDays()) {
       plan.setCalendar(calendar);
       setIsSaved(true);
     }
@@ -87,6 +90,7 @@ function CalendarEditor({title}) {
       )}
       <ScreenScrollView>
         <CalendarForm
+          ref={formRef}
           draft={draft}
           errorCodes={errorCodes}
           yearLength={calendar && sumDays(calendar.months)}

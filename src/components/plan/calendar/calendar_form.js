@@ -1,3 +1,4 @@
+import {useCallback, useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -20,7 +21,20 @@ function listCountOptions({min, max}) {
   }));
 }
 
-function MonthFields({draft, errorCodes, updateDraft}) {
+/** Returns the name under which the first invalid input is registered. */
+function findInvalidInputName({epochYear, months, weekDays}) {
+  const codesByName = [
+    ['epochYear', epochYear],
+    ...months.flatMap(({name, days}, index) => [
+      [`monthName${index}`, name],
+      [`monthDays${index}`, days],
+    ]),
+    ...weekDays.map((code, index) => [`weekDay${index}`, code]),
+  ];
+  return codesByName.find(([, code]) => code)?.[0];
+}
+
+function MonthFields({draft, errorCodes, updateDraft, registerInput}) {
   const {t} = useTranslation();
   const createName = number => t('plan.date.monthName', {number});
   const monthCodes = useFirstFrameSlice(
@@ -47,13 +61,14 @@ function MonthFields({draft, errorCodes, updateDraft}) {
           nameErrorCode={codes.name}
           daysErrorCode={codes.days}
           updateDraft={updateDraft}
+          registerInput={registerInput}
         />
       ))}
     </Card>
   );
 }
 
-function WeekFields({draft, errorCodes, updateDraft}) {
+function WeekFields({draft, errorCodes, updateDraft, registerInput}) {
   const {t} = useTranslation();
   const createName = number => t('plan.date.weekDayName', {number});
   const weekDayCodes = useFirstFrameSlice(errorCodes.weekDays, 0);
@@ -74,6 +89,7 @@ function WeekFields({draft, errorCodes, updateDraft}) {
           name={draft.weekDays[index]}
           errorCode={code}
           updateDraft={updateDraft}
+          registerInput={registerInput}
         />
       ))}
     </Card>
@@ -82,16 +98,35 @@ function WeekFields({draft, errorCodes, updateDraft}) {
 
 /**
  * The fields of a calendar `draft`, with the `errorCodes` of parseCalendarDraft.
- * `updateDraft(draft => newDraft)` applies an edit.
+ * `updateDraft(draft => newDraft)` applies an edit. `ref` receives
+ * `{focusInvalidInput}`.
  */
-export function CalendarForm({draft, errorCodes, yearLength, updateDraft}) {
+export function CalendarForm({
+  ref,
+  draft,
+  errorCodes,
+  yearLength,
+  updateDraft,
+}) {
   const {t} = useTranslation();
-  const fieldProps = {draft, errorCodes, updateDraft};
+  const inputsByName = useRef(new Map()).current;
+  const registerInput = useCallback(
+    name => input => {
+      inputsByName.set(name, input);
+    },
+    [inputsByName],
+  );
+  useImperativeHandle(ref, () => ({
+    focusInvalidInput: () =>
+      inputsByName.get(findInvalidInputName(errorCodes))?.focus(),
+  }));
+  const fieldProps = {draft, errorCodes, updateDraft, registerInput};
   return (
     <>
       <SectionLabel title={t('plan.settings.year')} />
       <Card isPadded>
         <IntegerField
+          ref={registerInput('epochYear')}
           isSigned
           label={t('plan.settings.epochYear')}
           hint={t('plan.settings.epochYearHint')}

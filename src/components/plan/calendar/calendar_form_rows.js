@@ -56,6 +56,7 @@ export const MonthRow = memo(function MonthRow({
   nameErrorCode,
   daysErrorCode,
   updateDraft,
+  registerInput,
 }) {
   const {t} = useTranslation();
   const number = index + 1;
@@ -64,6 +65,7 @@ export const MonthRow = memo(function MonthRow({
   return (
     <NumberedRow number={number} errorCodes={[nameErrorCode, daysErrorCode]}>
       <FormField
+        ref={registerInput(`monthName${index}`)}
         accessibilityLabel={t('plan.settings.monthName', {number})}
         value={month.name}
         isInvalid={Boolean(nameErrorCode)}
@@ -72,6 +74,7 @@ export const MonthRow = memo(function MonthRow({
         style={styles.name}
       />
       <IntegerField
+        ref={registerInput(`monthDays${index}`)}
         accessibilityLabel={t('plan.settings.monthLength', {number})}
         value={month.days}
         isInvalid={Boolean(daysErrorCode)}
@@ -88,12 +91,14 @@ export const WeekDayRow = memo(function WeekDayRow({
   name,
   errorCode,
   updateDraft,
+  registerInput,
 }) {
   const {t} = useTranslation();
   const number = index + 1;
   return (
     <NumberedRow number={number} errorCodes={[errorCode]}>
       <FormField
+        ref={registerInput(`weekDay${index}`)}
         accessibilityLabel={t('plan.settings.weekDayName', {number})}
         value={name}
         isInvalid={Boolean(errorCode)}
