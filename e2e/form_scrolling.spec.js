@@ -1,5 +1,6 @@
 import {DEVICES} from '../dev/preview/devices';
 import {expect, test} from './support/base';
+import {openHistory} from './support/history';
 import {
   getButton,
   getSheet,
@@ -65,4 +66,15 @@ test('a change without an anchor shows its error', async ({page, app}) => {
   await fillField(page, 'Goal', 'Go home');
   await pressSheetButton(page, 'Save');
   await expectInView(getError(page));
+});
+
+test('a field that opens with the focus shows above the keyboard', async ({
+  page,
+  app,
+}) => {
+  await openSagaManuscript({page, app});
+  await openHistory(page, 'Dock');
+  await app.setKeyboardSimulated(true);
+  await getButton(page, 'Save version').click();
+  await expectInView(getSheet(page).getByRole('textbox'));
 });

@@ -27,10 +27,12 @@ export function useFocusedFieldScroll(scrollViewRef, {onScroll, onLayout}) {
 
   function revealFocusedField() {
     const viewportHeight = viewportHeightRef.current;
-    if (viewportHeight === null) {
+    const field = focusedFieldRef.current;
+    // Only a TextInput has `isFocused`. A button must not move under a press.
+    if (viewportHeight === null || !field?.isFocused) {
       return;
     }
-    focusedFieldRef.current?.measureLayout(
+    field.measureLayout(
       scrollViewRef.current.getInnerViewRef(),
       (_left, top, _width, height) => {
         const offset = scrollOffsetRef.current;
@@ -44,9 +46,8 @@ export function useFocusedFieldScroll(scrollViewRef, {onScroll, onLayout}) {
 
   return {
     // Focus and blur events bubble to the scroll view, also those of buttons.
-    onFocus({target}) {
-      const isTextInput = Boolean(target.isFocused);
-      focusedFieldRef.current = isTextInput ? target : null;
+    onFocus(event) {
+      focusedFieldRef.current = event.target;
       revealFocusedField();
     },
     onBlur() {
