@@ -148,6 +148,11 @@ export const states = [
   createState('calendar_outside', SHRUNK_CALENDAR, 'Calendar'),
   createCalendarState('calendar_1_day', {monthCount: 1, days: 1}),
   createCalendarState('calendar_100_days', {monthCount: 30, days: 100}),
+  createState(
+    'calendar_late_day',
+    buildSaga({calendar: buildCalendar({days: 100}), dates: {Dock: '1-1-80'}}),
+    'Calendar',
+  ),
   createCalendarState('calendar_short_week', {weekLength: 2}),
   createCalendarState('calendar_long_week', {weekLength: 13, days: 40}),
   createState('calendar_add_sheet', SERIES, 'Calendar', openSheetBy(/^Add to/)),

@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
@@ -13,10 +13,10 @@ import {IconButton} from '../controls/icon_button';
 import {Banner} from '../feedback/banner';
 import {useIsShortWindow} from '../layout/use_is_short_window';
 import {Sheet} from '../sheets/sheet';
+import {useSelectedRowScroll} from '../sheets/use_selected_row_scroll';
 import {useStore} from '../store_context';
 import {MonthBar} from './month_bar';
 import {layOutMonthInWidth, MonthGrid} from './month_grid';
-import {useInitialDayScroll} from './use_initial_day_scroll';
 
 /** The sheet of `pickStoryDate`. */
 export const StoryDateSheet = observer(function StoryDateSheet({
@@ -40,10 +40,7 @@ export const StoryDateSheet = observer(function StoryDateSheet({
   const minRowCount = Math.max(...layouts.map(({rows}) => rows.length));
   // In a short window, a footer would take the room of a week.
   const isShortWindow = useIsShortWindow();
-  const scrollViewRef = useRef(null);
-  const selectedRowProps = useInitialDayScroll(scrollViewRef, ({dayOffset}) =>
-    scrollViewRef.current.scrollTo({y: dayOffset, animated: false}),
-  );
+  const {scrollViewRef, selectedRowProps} = useSelectedRowScroll();
   const clearProps = {
     label: t('plan.actions.clearDate'),
     onPress: () => close(null),

@@ -16,6 +16,7 @@ import {Icon} from '../icon';
 import {useRunAction} from '../use_run_action';
 import {Sheet, SheetButtons} from './sheet';
 import {SheetScrollView} from './sheet_scroll_view';
+import {useSelectedRowScroll} from './use_selected_row_scroll';
 
 const MAX_SHORT_LIST_LENGTH = 12;
 const LONG_LIST_HEIGHT = 520;
@@ -43,11 +44,18 @@ function SelectionMark({isMultiple, isSelected}) {
   return isMultiple && <Icon icon={Circle} color="textSecondary" />;
 }
 
-function OptionRow({option, previousOption, isMultiple, isSelected, onPress}) {
+function OptionRow({
+  option,
+  previousOption,
+  isMultiple,
+  isSelected,
+  onPress,
+  viewProps,
+}) {
   const startsSection =
     Boolean(option.section) && option.section !== previousOption?.section;
   return (
-    <View>
+    <View {...viewProps}>
       {startsSection && (
         <SectionLabel title={option.section} style={styles.section} />
       )}
@@ -89,6 +97,10 @@ export function OptionSheet({
   const [query, setQuery] = useState('');
   const isLong = options.length > MAX_SHORT_LIST_LENGTH;
   const visibleOptions = query ? filterOptions(options, query) : options;
+  const firstSelectedOption = options.find(({value}) =>
+    initialValues.includes(value),
+  );
+  const {scrollViewRef, selectedRowProps} = useSelectedRowScroll();
 
   function toggleValue(value) {
     setValues(
@@ -103,6 +115,7 @@ export function OptionSheet({
       <OptionRow
         key={isLong ? undefined : index}
         option={item}
+        viewProps={!isLong && item === firstSelectedOption && selectedRowProps}
         previousOption={visibleOptions[index - 1]}
         isMultiple={isMultiple}
         isSelected={values.includes(item.value)}
@@ -136,6 +149,7 @@ export function OptionSheet({
       title={title}
       subtitle={subtitle}
       footer={footer}
+      scrollViewRef={scrollViewRef}
       isFlush
       isScrollable={!isLong}>
       {isLong ? (

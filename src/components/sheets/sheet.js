@@ -44,9 +44,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
-  // Above a keyboard in landscape, a footer below the field would cover it.
-  const isFooterAtSide = useIsShortWindow() && isKeyboardVisible;
-  const bodyStyle = isFooterAtSide ? styles.bodyWithSideFooter : styles.body;
+  // Above a keyboard in landscape, the subtitle yields its line to the field,
+  // and the footer moves to the side.
+  const isCramped = useIsShortWindow() && isKeyboardVisible;
+  const bodyStyle = isCramped ? styles.bodyWithSideFooter : styles.body;
   const contentStyle = !isFlush && styles.content;
 
   useEffect(() => {
@@ -65,7 +66,7 @@ export function Sheet({
           <AppText role="heading" variant="headerTitle" numberOfLines={2}>
             {title}
           </AppText>
-          {Boolean(subtitle) && (
+          {Boolean(subtitle) && !isCramped && (
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </AppText>
@@ -80,7 +81,7 @@ export function Sheet({
           onPress={dismiss}
         />
       </View>
-      <View style={[styles.main, isFooterAtSide && styles.mainWithSideFooter]}>
+      <View style={[styles.main, isCramped && styles.mainWithSideFooter]}>
         {isScrollable ? (
           <SheetScrollView
             ref={scrollViewRef}
@@ -93,7 +94,7 @@ export function Sheet({
           <View style={[bodyStyle, contentStyle]}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, isFooterAtSide && styles.sideFooter]}>
+          <View style={[styles.footer, isCramped && styles.sideFooter]}>
             {footer}
           </View>
         )}
@@ -125,6 +126,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
+    // In the dark theme, the scrim alone does not outline the panel.
+    boxShadow: `0 0 0 ${SIZES.border}px ${colors.border}`,
   },
   handle: {
     width: 36,
@@ -144,7 +147,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   main: {flexShrink: 1},
   mainWithSideFooter: {flexDirection: 'row'},
   body: {flexGrow: 0, flexShrink: 1},
-  bodyWithSideFooter: {flex: 1},
+  // The rules of SheetScrollView would end beside the footer.
+  bodyWithSideFooter: {flex: 1, borderColor: colors.transparent},
   content: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,

@@ -7,7 +7,9 @@ import {
   LegacyScrollView,
 } from 'react-native-gesture-handler';
 
+import {createThemedStyles, SIZES} from '../../theme';
 import {useFocusedFieldScroll} from '../forms/use_focused_field_scroll';
+import {useOverflow} from './use_overflow';
 
 // The sheet's swipe activates sooner than a native control's own drag, and
 // would cancel it. This makes the swipe wait until the touch ends.
@@ -27,16 +29,21 @@ function SwipeBlocker({swipeRefs, children}) {
  * a sheet, pass it as `renderScrollComponent`. ActionSheet's own ScrollView
  * passes `simultaneousHandlers`, which in Gesture Handler 3 only the legacy
  * component accepts. With `blocksSwipe`, a drag inside never moves the sheet.
+ * Rules above and below mark content that continues out of view.
  */
 export function SheetScrollView({
   ref,
   blocksSwipe,
   onScroll,
   onLayout,
+  onContentSizeChange,
+  style,
   children,
   ...props
 }) {
+  const styles = useStyles();
   const handlers = useScrollHandlers();
+  const overflow = useOverflow(handlers.ref);
   const fieldScrollProps = useFocusedFieldScroll(handlers.ref, {
     onScroll(event) {
       handlers.onScroll(event);
@@ -44,6 +51,7 @@ export function SheetScrollView({
     },
     onLayout(event) {
       handlers.onLayout();
+      overflow.setViewportHeight(event.nativeEvent.layout.height);
       onLayout?.(event);
     },
   });
@@ -52,6 +60,11 @@ export function SheetScrollView({
     <LegacyScrollView
       keyboardShouldPersistTaps="handled"
       bounces={false}
+      onContentSizeChange={(width, height) => {
+        overflow.setContentHeight(height);
+        onContentSizeChange?.(width, height);
+      }}
+      style={[overflow.isOverflowing && styles.overflowing, style]}
       {...props}
       {...handlers}
       {...fieldScrollProps}>
@@ -65,3 +78,11 @@ export function SheetScrollView({
     </LegacyScrollView>
   );
 }
+
+const useStyles = createThemedStyles(({colors}) => ({
+  overflowing: {
+    borderTopWidth: SIZES.border,
+    borderBottomWidth: SIZES.border,
+    borderColor: colors.border,
+  },
+}));

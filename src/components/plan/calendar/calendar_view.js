@@ -11,7 +11,7 @@ import {useStore} from '../../store_context';
 import {useRunAction} from '../../use_run_action';
 import {MonthBar} from '../month_bar';
 import {layOutMonthInWidth, MonthGrid} from '../month_grid';
-import {useInitialDayScroll} from '../use_initial_day_scroll';
+import {useInitialRowScroll} from '../../layout/use_initial_row_scroll';
 import {useItemActions} from '../use_item_actions';
 import {useScreenWidth} from '../../layout/use_screen_width';
 import {AgendaListRow, buildAgendaRows} from './agenda';
@@ -87,13 +87,13 @@ export const CalendarView = observer(function CalendarView() {
     [hasSidePane, refs.list, selectDay],
   );
   // The view opens on the selected day, and on its items if both fit.
-  const selectedRowProps = useInitialDayScroll(
+  const selectedRowProps = useInitialRowScroll(
     refs.viewport,
-    ({rowTop, dayOffset}) => {
+    ({rowTop, rowOffset}) => {
       const list = refs.list.current;
       const hasItemsBelow = !hasSidePane && month.dayItems.length > 0;
       const agendaOffset = hasItemsBelow ? getAgendaOffset(list) : Infinity;
-      const offset = agendaOffset <= rowTop ? agendaOffset : dayOffset;
+      const offset = agendaOffset <= rowTop ? agendaOffset : rowOffset;
       list.scrollToOffset({offset, animated: false});
     },
   );

@@ -1,6 +1,6 @@
 import {findDayAtPoint} from '../../../domain/month_layout';
 import {getScrollStep} from '../../reorder/drag_session';
-import {measureFrame} from '../measure_frame';
+import {measureFrame} from '../../layout/measure_frame';
 
 /**
  * One drag towards a day of a month grid. `views` are `{container, viewport,

@@ -3,12 +3,12 @@ import {useRef} from 'react';
 import {measureFrame} from './measure_frame';
 
 /**
- * Returns the `selectedRowProps` of a MonthGrid that opens scrolled to the top
- * of the view in `viewportRef`. After the selected row's first layout, it calls
- * `onMeasure({rowTop, dayOffset})` once: the row's position in the content, and
+ * Returns props for the View of a selected row, whose list opens scrolled to
+ * the top of the view in `viewportRef`. After the row's first layout, it calls
+ * `onMeasure({rowTop, rowOffset})` once: the row's position in the content, and
  * the scroll offset that centres the row, or 0 if the row is already visible.
  */
-export function useInitialDayScroll(viewportRef, onMeasure) {
+export function useInitialRowScroll(viewportRef, onMeasure) {
   const rowRef = useRef(null);
   const isMeasuredRef = useRef(false);
 
@@ -24,8 +24,8 @@ export function useInitialDayScroll(viewportRef, onMeasure) {
     if (viewportRef.current) {
       const rowTop = row.y - viewport.y;
       const freeHeight = viewport.height - row.height;
-      const dayOffset = rowTop > freeHeight ? rowTop - freeHeight / 2 : 0;
-      onMeasure({rowTop, dayOffset});
+      const rowOffset = rowTop > freeHeight ? rowTop - freeHeight / 2 : 0;
+      onMeasure({rowTop, rowOffset});
     }
   }
 
