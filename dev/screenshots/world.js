@@ -173,6 +173,15 @@ export const states = [
     },
   },
   {
+    name: 'codex_search_keyboard',
+    sample: 'series',
+    async reach({page, app}) {
+      await openSampleCodex(page);
+      await page.getByRole('searchbox').fill('agnes');
+      await app.setKeyboardSimulated(true);
+    },
+  },
+  {
     name: 'map_empty',
     async reach({page}) {
       await openEmptyCodex(page);

@@ -11,17 +11,20 @@ import {AppText} from '../app_text';
 import {Chip} from '../controls/chip';
 import {EmptyState} from '../feedback/empty_state';
 import {SearchField} from '../forms/search_field';
+import {useIsShortWindow} from '../layout/use_is_short_window';
 import {formatNodeLabel} from '../manuscript/node_labels';
 import {useCreateFlows} from '../manuscript/use_create_flows';
 import {Sheet} from '../sheets/sheet';
 import {SheetScrollView} from '../sheets/sheet_scroll_view';
 import {useStore} from '../store_context';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 import {AnchorRow} from './anchor_row';
 import {ChipBar} from './chip_bar';
 import {getAnchorOrdinals} from './world_labels';
 
 const LIST_HEIGHT = 520;
 const DRAW_DISTANCE = 100;
+const CONTEXT_ROW_COUNT = 3;
 
 function listBookRows(anchors, bookId, expandedIds) {
   return anchors.filter(
@@ -78,6 +81,9 @@ export const AnchorSheet = observer(function AnchorSheet({
   const bookId = chosenBookId ?? currentBook?.id;
   const [expandedIds, setExpandedIds] = useState([selectedAnchor?.chapter?.id]);
   const [query, setQuery] = useState('');
+  const contextRowCount = useIsShortWindow() ? 0 : CONTEXT_ROW_COUNT;
+  // Above the keyboard, the footer yields its space to the matches.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isSearching = query.trim() !== '';
   const {anchors} = world.timeline;
   const rows = isSearching
@@ -113,7 +119,7 @@ export const AnchorSheet = observer(function AnchorSheet({
     <Sheet
       title={title}
       subtitle={entity.name}
-      footer={renderFooter?.(close)}
+      footer={!isKeyboardVisible && renderFooter?.(close)}
       isFlush
       isScrollable={false}>
       <View style={styles.content}>
@@ -143,7 +149,11 @@ export const AnchorSheet = observer(function AnchorSheet({
           renderItem={renderRow}
           renderScrollComponent={SheetScrollView}
           drawDistance={DRAW_DISTANCE}
-          initialScrollIndex={getInitialIndex(rows, selectedId)}
+          initialScrollIndex={getInitialIndex(
+            rows,
+            selectedId,
+            contextRowCount,
+          )}
           ListEmptyComponent={
             <AppText color="textSecondary" style={styles.empty}>
               {t('common.noMatches')}
@@ -155,9 +165,10 @@ export const AnchorSheet = observer(function AnchorSheet({
   );
 });
 
-// Leaves a few rows above the selected one, so that its chapter is in view.
-function getInitialIndex(rows, selectedId) {
-  const index = rows.findIndex(anchor => anchor.id === selectedId) - 3;
+// Leaves `contextRowCount` rows above the selected one, so that its chapter is in view.
+function getInitialIndex(rows, selectedId, contextRowCount) {
+  const index =
+    rows.findIndex(anchor => anchor.id === selectedId) - contextRowCount;
   return index > 0 ? index : undefined;
 }
 

@@ -5,6 +5,7 @@ import {AppText} from '../app_text';
 import {Button} from '../controls/button';
 import {Icon} from '../icon';
 import {useIsShortWindow} from '../layout/use_is_short_window';
+import {useIsKeyboardVisible} from '../use_keyboard_visibility';
 
 const BADGE_SIZE = 88;
 const ICON_SIZE = 38;
@@ -25,9 +26,11 @@ export function EmptyState({
 }) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCramped = isShortWindow || isKeyboardVisible;
   const content = (
     <View style={styles.content}>
-      {!isShortWindow && (
+      {!isCramped && (
         <View style={styles.badge}>
           <Icon icon={icon} size={ICON_SIZE} color="accent" />
         </View>
@@ -52,10 +55,7 @@ export function EmptyState({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.container,
-        !isShortWindow && styles.raised,
-      ]}>
+      contentContainerStyle={[styles.container, !isCramped && styles.raised]}>
       {content}
     </ScrollView>
   );

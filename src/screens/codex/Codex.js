@@ -24,6 +24,8 @@ import {CodexList} from '../../components/codex/codex_list';
 import {useCreateEntity} from '../../components/codex/use_create_entity';
 import {useMentionRefresh} from '../../components/codex/use_mention_refresh';
 import {PaletteButton} from '../../components/commands/palette_button';
+import {useIsShortWindow} from '../../components/layout/use_is_short_window';
+import {useIsKeyboardVisible} from '../../components/use_keyboard_visibility';
 import {getPluralName} from '../../stores/world/built_in_types';
 import {SPACING} from '../../theme';
 
@@ -65,6 +67,10 @@ const CodexContent = observer(function CodexContent({route, navigation}) {
   const {name, world} = useStore().project;
   const createEntity = useCreateEntity();
   const [query, setQuery] = useState('');
+  // Above the keyboard, the title yields its space to matches. In a short
+  // window, so do the header and the filter.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCramped = useIsShortWindow() && isKeyboardVisible;
   useMentionRefresh();
 
   const group = world.groups.find(({type}) => type.id === route.params?.typeId);
@@ -95,19 +101,21 @@ const CodexContent = observer(function CodexContent({route, navigation}) {
     </Header>
   );
   return (
-    <Screen header={header}>
+    <Screen header={!isCramped && header}>
       <CodexList
         groups={matches ? filterGroups(typeGroups, matches) : typeGroups}
         matches={matches}
         ListHeaderComponent={
-          <View style={styles.controls}>
-            <LargeTitle title={t('world.codex.title')} />
+          <View style={[styles.controls, isCramped && styles.cramped]}>
+            {!isKeyboardVisible && (
+              <LargeTitle title={t('world.codex.title')} />
+            )}
             <SearchField
               placeholder={t('world.codex.search')}
               value={query}
               onChangeText={setQuery}
             />
-            {hasTypeFilter && (
+            {hasTypeFilter && !isCramped && (
               <TypeFilter
                 types={world.groups.map(({type}) => type)}
                 typeId={group?.type.id}
@@ -143,4 +151,7 @@ export function Codex(props) {
   );
 }
 
-const styles = StyleSheet.create({controls: {gap: SPACING.xs}});
+const styles = StyleSheet.create({
+  controls: {gap: SPACING.xs},
+  cramped: {paddingTop: SPACING.sm},
+});

@@ -29,6 +29,7 @@ import {useMapGraph} from '../../components/codex/map/use_map_graph';
 import {RelationshipSheet} from '../../components/codex/relationship_sheet';
 import {useCreateEntity} from '../../components/codex/use_create_entity';
 import {useIsShortWindow} from '../../components/layout/use_is_short_window';
+import {SPACING} from '../../theme';
 
 // A larger world starts without its unconnected entities.
 const MAX_UNFILTERED_COUNT = 12;
@@ -146,8 +147,15 @@ const MapContent = observer(function MapContent({entityId = null}) {
     );
   }
 
+  // In a short window the filters share the header's row, to leave the map room.
+  const filterBar = hasEntities && (
+    <MapFilters filters={filters} onChange={updateFilters} />
+  );
   const header = (
     <Header title={t('world.map.title')} isFullWidth>
+      {isShortWindow && filterBar && (
+        <View style={styles.inlineFilters}>{filterBar}</View>
+      )}
       {hasEntities && (
         <>
           <IconButton
@@ -174,7 +182,7 @@ const MapContent = observer(function MapContent({entityId = null}) {
   const isCenter = centerId === selectedId;
   return (
     <Screen header={header} isTabBarHidden={isShortWindow}>
-      {hasEntities && <MapFilters filters={filters} onChange={updateFilters} />}
+      {!isShortWindow && filterBar}
       <View
         testID="relationship-map"
         style={styles.map}
@@ -212,4 +220,7 @@ export function RelationshipMap({route, navigation}) {
   );
 }
 
-const styles = StyleSheet.create({map: {flex: 1}});
+const styles = StyleSheet.create({
+  map: {flex: 1},
+  inlineFilters: {flex: 3, marginLeft: -SPACING.screen},
+});
