@@ -73,7 +73,7 @@ test.describe('with scenes on the same day of two years', () => {
     await page.getByLabel('Days in month 2').fill('20');
     await getButton(page, 'Save').click();
     await expect(getSheet(page)).toContainText(
-      "2 dates won't be on the calendar",
+      '2 dates won’t be on the calendar',
     );
     await pressSheetButton(page, 'Save');
     await expect(

@@ -15,7 +15,7 @@ export {ChoiceField} from './forms/choice_field';
 export {SearchField} from './forms/search_field';
 export {Icon} from './icon';
 export {EmptyScreen} from './layout/empty_screen';
-export {Header, LargeTitle} from './layout/header';
+export {Header, HeaderButton, LargeTitle} from './layout/header';
 export {ProjectGate} from './layout/project_gate';
 export {Screen} from './layout/screen';
 export {

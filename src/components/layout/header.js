@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {SIZES, SPACING} from '../../theme';
 import {AppText} from '../app_text';
+import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {TAB_ROOT_NAMES} from '../navigation';
 import {useContentMargin} from './use_content_margin';
@@ -46,7 +47,12 @@ export function Header({
           onPress={() => navigation.isFocused() && navigation.goBack()}
         />
       )}
-      <View style={[styles.middle, !hasBackButton && styles.inset]}>
+      <View
+        style={[
+          styles.middle,
+          !hasBackButton && styles.inset,
+          isCompact && styles.compact,
+        ]}>
         {leading}
         {Boolean(title) && (
           <AppText
@@ -72,6 +78,11 @@ export function Header({
   );
 }
 
+/** A text Button at the end of a Header, aligned with the content's margin. */
+export function HeaderButton(props) {
+  return <Button variant="plain" style={styles.button} {...props} />;
+}
+
 /** A screen's serif title. Put it first in the content, so that it scrolls away. */
 export function LargeTitle({title, subtitle}) {
   return (
@@ -95,6 +106,8 @@ const styles = StyleSheet.create({
   bar: {minHeight: SIZES.header, flexDirection: 'row', alignItems: 'center'},
   middle: {flex: 1, alignItems: 'flex-start', paddingRight: SPACING.xs},
   inset: {paddingLeft: ICON_INSET},
+  compact: {paddingVertical: SPACING.xs},
+  button: {paddingHorizontal: ICON_INSET},
   text: {maxWidth: '100%'},
   largeTitle: {paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs},
 });

@@ -1,11 +1,11 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Info from 'lucide-react-native/icons/info';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 
 import {i18n} from '../../locales';
@@ -59,7 +59,7 @@ export function useNodeMenu() {
         ];
       default:
         return [
-          createAction('sceneDetails.title', SlidersHorizontal, () =>
+          createAction('sceneDetails.title', Info, () =>
             nodeActions.openSceneDetails(node),
           ),
           createAction('nodeActions.history', RotateCcwClock, () =>

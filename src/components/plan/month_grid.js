@@ -115,7 +115,11 @@ export const MonthGrid = observer(function MonthGrid({
 const useStyles = createThemedStyles(({colors}) => ({
   row: {flexDirection: 'row'},
   column: {flex: 1},
-  weekDay: {paddingVertical: SPACING.sm, textAlign: 'center'},
+  weekDay: {
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xxs,
+    textAlign: 'center',
+  },
   weekDivider: {
     position: 'absolute',
     left: 0,

@@ -11,15 +11,19 @@ import {getTypeIcon} from '../codex/type_icons';
 import {Touchable} from '../controls/touchable';
 import {formatNumber} from '../formatting';
 import {Icon} from '../icon';
+import {useScreenWidth} from '../layout/use_screen_width';
 import {navigateTo} from '../navigation';
 import {useStore} from '../store_context';
 
 const ICON_SIZE = 20;
-const MAX_COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = {narrow: 4, wide: 6};
+const MIN_WIDE_WIDTH = 600;
 
 // Five tiles read better as three and two than as four and one.
-function getColumnCount(tileCount) {
-  return Math.ceil(tileCount / Math.ceil(tileCount / MAX_COLUMN_COUNT));
+function getColumnCount(tileCount, screenWidth) {
+  const maxCount =
+    MAX_COLUMN_COUNT[screenWidth >= MIN_WIDE_WIDTH ? 'wide' : 'narrow'];
+  return Math.ceil(tileCount / Math.ceil(tileCount / maxCount));
 }
 
 const TypeTile = observer(function TypeTile({type, columnCount}) {
@@ -60,6 +64,10 @@ const TypeTile = observer(function TypeTile({type, columnCount}) {
 export const WorldBibleTiles = observer(function WorldBibleTiles() {
   const {t} = useTranslation();
   const {world, manuscript} = useStore().project;
+  const columnCount = getColumnCount(
+    world.entityTypes.length,
+    useScreenWidth(),
+  );
   const bookCount = manuscript.books.length;
   return (
     <>
@@ -73,11 +81,7 @@ export const WorldBibleTiles = observer(function WorldBibleTiles() {
       />
       <View style={styles.grid}>
         {world.entityTypes.map(type => (
-          <TypeTile
-            key={type.id}
-            type={type}
-            columnCount={getColumnCount(world.entityTypes.length)}
-          />
+          <TypeTile key={type.id} type={type} columnCount={columnCount} />
         ))}
       </View>
     </>

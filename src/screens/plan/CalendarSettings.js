@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 
 import {
   Banner,
-  Button,
   Header,
+  HeaderButton,
   ProjectGate,
   Screen,
   ScreenBlock,
@@ -70,8 +70,7 @@ function CalendarEditor({title}) {
 
   const header = (
     <Header title={title} subtitle={t('plan.settings.subtitle')}>
-      <Button
-        variant="plain"
+      <HeaderButton
         label={t('common.save')}
         onPress={() => runAction(saveCalendar)}
       />

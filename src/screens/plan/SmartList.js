@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
 import {
-  Button,
   EmptyState,
   formatCount,
   Header,
+  HeaderButton,
   joinDetails,
   ProjectGate,
   Screen,
@@ -89,8 +89,7 @@ const Builder = observer(function Builder({initialListId}) {
   const header = (
     <Header title={list?.name ?? t('smartLists.new')} subtitle={sceneCount}>
       {(!list || isEdited) && (
-        <Button
-          variant="plain"
+        <HeaderButton
           label={t('common.save')}
           onPress={() => runAction(saveList)}
         />
