@@ -27,6 +27,7 @@
 .styled-text[data-empty='true']::before {
   content: attr(aria-placeholder);
   position: absolute;
+  padding-right: inherit;
   color: var(--placeholder-color);
   pointer-events: none;
 }
