@@ -254,6 +254,12 @@ describe('an unavailable project directory', () => {
     expect(project.trash.items).toEqual([]);
   });
 
+  test('gets no notice from a scan that the writer did not ask for', async () => {
+    const {store} = await hideProject();
+    await store.rescan({isQuietIfUnchanged: true});
+    expect(getNoticeMessages(store)).toEqual([]);
+  });
+
   test('is not written to; the text is saved once it is back', async () => {
     const {store, project, projectFs, scenes} = await hideProject();
     await typeInScene(project, scenes[0].id, 'y');

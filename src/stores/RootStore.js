@@ -199,7 +199,10 @@ class RootStore {
         });
       }
     } catch (error) {
-      this.showError(error);
+      // The screens show this state, so only a scan on request repeats it.
+      if (!isQuietIfUnchanged || error.code !== 'projectUnavailable') {
+        this.showError(error);
+      }
     }
   }
 
