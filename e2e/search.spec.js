@@ -93,3 +93,9 @@ test("a comment's excerpt opens its scene at the commented words", async ({
   await getButton(page, 'Comment Or a lantern?').click();
   await expect(getPage(page).getByText('gull')).toBeInViewport();
 });
+
+test('a footnote that a search opens has its chip', async ({page, app}) => {
+  await searchSaga({page, app}, 'Dawn.[^a]\n\n[^a]: By a lantern.', 'lantern');
+  await getButton(page, 'Footnote 1 By a lantern.').click();
+  await expect(page.getByRole('button', {name: /^Footnote 1:/})).toBeVisible();
+});

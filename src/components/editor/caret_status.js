@@ -92,11 +92,12 @@ export const CaretStatus = observer(function CaretStatus({session}) {
   if (!session.canEdit || !isPageDrawn) {
     return null;
   }
-  if (!session.isWriting) {
+  // A revealed range is a search result, which may be in a footnote or a comment.
+  if (!session.isWriting && !buffer.revealedRange) {
     return <Statistics buffer={buffer} />;
   }
   const {grammar, footnotes, comments} = buffer;
-  if (grammar.atCaret) {
+  if (session.isWriting && grammar.atCaret) {
     return <SuggestionChip buffer={buffer} issue={grammar.atCaret} />;
   }
   if (footnotes.atCaret) {
@@ -105,5 +106,9 @@ export const CaretStatus = observer(function CaretStatus({session}) {
   if (comments.atCaret.length > 0) {
     return <CommentChip buffer={buffer} comments={comments.atCaret} />;
   }
-  return <NameChipOrStatistics document={session.document} />;
+  return session.isWriting ? (
+    <NameChipOrStatistics document={session.document} />
+  ) : (
+    <Statistics buffer={buffer} />
+  );
 });
