@@ -155,6 +155,13 @@ export const states = [
     await input.press('Space');
     await page.getByRole('alert').waitFor();
   }),
+  defineState('split_typing_storage_full', async ({page, app}) => {
+    await splitWith(page, 'Lamp');
+    await app.setKeyboardSimulated(true);
+    await app.setStorageFull(true);
+    await typeAtEnd(getPage(page, 'Lamp'), ' It stayed out.');
+    await page.getByRole('alert').waitFor();
+  }),
   defineState('split_typing', async ({page, app}) => {
     await splitWith(page, 'Lamp');
     await app.setKeyboardSimulated(true);
