@@ -46,5 +46,15 @@ export const states = [
       await page.getByText('Detached comment').waitFor();
     },
   },
+  {
+    name: 'opened_footnote',
+    files: ANNOTATED_FILES,
+    async reach({page}) {
+      await openProject(page, 'Saga');
+      await searchAllBooks(page, 'ladder');
+      await page.getByText('Footnote 1').click();
+      await page.getByRole('button', {name: /^Footnote 1:/}).waitFor();
+    },
+  },
   createSearchState('no_matches', 'zeppelin', 'No matches'),
 ];
